@@ -1,0 +1,45 @@
+import { execSync } from 'node:child_process';
+import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+
+const SOURCES = ['app', 'contract'];
+const COMPRESSIBLE = /\.(js|css|html|json|ttf|svg|webmanifest)$/;
+const output = resolve(process.env.WEB_DIR ?? 'app/dist');
+const builtMarker = join(output, 'index.html.gz');
+
+async function lastChange(path: string): Promise<number> {
+  const entry = await stat(path);
+  if (!entry.isDirectory()) return entry.mtimeMs;
+  const names = (await readdir(path)).filter(
+    (name) => !/^(node_modules|dist|ios|android|\..*|.*\.tsbuildinfo)$/.test(name),
+  );
+  return Math.max(0, ...(await Promise.all(names.map((name) => lastChange(join(path, name))))));
+}
+
+async function compress(path: string): Promise<void> {
+  const bytes = await readFile(path);
+  await writeFile(
+    `${path}.br`,
+    await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+  );
+  await writeFile(`${path}.gz`, await promisify(gzip)(bytes));
+}
+
+const builtAt = await lastChange(builtMarker).catch(() => 0);
+const changedAt = Math.max(...(await Promise.all([...SOURCES, 'package-lock.json'].map(lastChange))));
+
+if (builtAt < changedAt) {
+  console.error('Building the web app…');
+  execSync(`npx expo export --platform web --output-dir ${JSON.stringify(output)}`, {
+    cwd: 'app',
+    stdio: ['ignore', 'ignore', 2],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  const files = (await readdir(output, { recursive: true })).filter(
+    (file) => COMPRESSIBLE.test(file) && file !== 'index.html',
+  );
+  await Promise.all(files.map((file) => compress(join(output, file))));
+  await compress(join(output, 'index.html'));
+}
