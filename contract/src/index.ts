@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './analysis';
 export * from './calendar';
 export * from './chat';
 export * from './errors';
