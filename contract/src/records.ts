@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { Offer } from './offers';
 import { CalendarDate, Currency, Id, Instant, Price, text } from './primitives';
+import { route } from './route';
 import { Category, GarmentType, Occasion, Pattern, Season } from './vocabulary';
+
+export * from './newest-wins';
+export * from './pictures';
+export * from './record-pictures';
 
 const Synced = z.object({ id: Id, updatedAt: Instant, deletedAt: Instant.nullish() });
 const Level = z.int().min(1).max(5);
@@ -29,6 +34,10 @@ export const WardrobeItem = Synced.extend({
 });
 export type WardrobeItem = z.infer<typeof WardrobeItem>;
 
+/** A piece's centre as fractions of the canvas, its side as a fraction of the canvas's width, and its turn in radians. */
+export const Placement = z.object({ x: z.number(), y: z.number(), size: z.number(), rotation: z.number() });
+export type Placement = z.infer<typeof Placement>;
+
 export const Piece = z.object({
   wardrobeItemId: Id.nullish(),
   offerId: text(100).nullish(),
@@ -36,12 +45,18 @@ export const Piece = z.object({
   offer: Offer.nullish(),
   category: Category.optional(),
   note: text(300).default(''),
-  /** Its centre and width as fractions of the canvas, and its turn in radians; unset is laid out automatically. */
-  placement: z.object({ x: z.number(), y: z.number(), size: z.number(), rotation: z.number() }).nullish(),
+  /** Unset is laid out automatically. */
+  placement: Placement.nullish(),
 });
 export type Piece = z.infer<typeof Piece>;
 
-export const Look = z.object({ id: Id, name: text(120), pieces: z.array(Piece).min(2).max(8) });
+export const LOOK_PIECES = { min: 2, max: 8 } as const;
+
+export const Look = z.object({
+  id: Id,
+  name: text(120),
+  pieces: z.array(Piece).min(LOOK_PIECES.min).max(LOOK_PIECES.max),
+});
 export type Look = z.infer<typeof Look>;
 
 export const Condition = z.enum(['clear', 'cloudy', 'fog', 'rain', 'snow', 'thunder']);
@@ -74,3 +89,54 @@ export const Plan = Synced.extend({
   worn: z.boolean().nullish(),
 });
 export type Plan = z.infer<typeof Plan>;
+
+export interface Records {
+  wardrobe: WardrobeItem;
+  plans: Plan;
+  stylebooks: Stylebook;
+}
+export type RecordKind = keyof Records;
+
+export const RECORD_SCHEMAS: { [Kind in RecordKind]: z.ZodType<Records[Kind]> } = {
+  wardrobe: WardrobeItem,
+  stylebooks: Stylebook,
+  plans: Plan,
+};
+
+/** In an order where each refers only to those before it. */
+export const RECORD_KINDS = Object.keys(RECORD_SCHEMAS) as RecordKind[];
+
+export const SYNC_LIMITS = {
+  recordsPerCall: 5000,
+  bytesPerCall: 8 * 2 ** 20,
+  recordsPerKind: 50_000,
+} as const;
+
+const syncRoutesOf = <Schema extends z.ZodType>(path: string, record: Schema) => ({
+  pull: route({
+    method: 'GET',
+    path,
+    summary: 'Records changed since a cursor, deletions included; with `more`, ask again from the new cursor',
+    query: z.object({
+      since: z
+        .string()
+        .regex(/^\d{0,16}$/)
+        .optional(),
+      limit: z.coerce.number().int().min(1).max(SYNC_LIMITS.recordsPerCall).optional(),
+    }),
+    response: z.object({ records: z.array(record), cursor: z.string(), more: z.boolean() }),
+  }),
+  push: route({
+    method: 'PUT',
+    path,
+    summary: 'Merge records one by one; answers with the version of each that now stands',
+    body: z.object({ records: z.array(record).max(SYNC_LIMITS.recordsPerCall) }),
+    response: z.object({ records: z.array(record) }),
+  }),
+});
+
+export const SYNC_ROUTES = {
+  wardrobe: syncRoutesOf('/wardrobe', WardrobeItem),
+  stylebooks: syncRoutesOf('/stylebooks', Stylebook),
+  plans: syncRoutesOf('/plans', Plan),
+};
