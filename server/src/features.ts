@@ -1,0 +1,15 @@
+import type { Feature } from './feature';
+import type { Platform } from './platform';
+
+/** The one place where features are made and handed what they need of each other. */
+export async function composeFeatures(platform: Platform): Promise<Feature[]> {
+  const features: Feature[] = [];
+  const add = <Made extends Feature>(feature: Made): Made => {
+    features.push(feature);
+    return feature;
+  };
+  const exportAccount = async (userId: string): Promise<Record<string, unknown>> =>
+    Object.assign({}, ...(await Promise.all(features.map((feature) => feature.exportAccount?.(userId)))));
+
+  return features;
+}

@@ -1,0 +1,45 @@
+import { S3mini } from 's3mini';
+import { checkedKey, type FileStore } from './store';
+
+const PAGE_SIZE = 1000;
+
+/** `address` is `https://KEY:SECRET@HOST/BUCKET`, with `?region=` where the store needs one. */
+export async function openS3Store(address: string): Promise<FileStore> {
+  const url = new URL(address);
+  const s3 = new S3mini({
+    endpoint: url.origin + url.pathname,
+    accessKeyId: decodeURIComponent(url.username),
+    secretAccessKey: decodeURIComponent(url.password),
+    region: url.searchParams.get('region') ?? 'us-east-1',
+    requestAbortTimeout: 30_000,
+  });
+  if (!(await s3.bucketExists())) await s3.createBucket();
+
+  async function* list(prefix: string): AsyncIterable<string> {
+    let token: string | undefined;
+    do {
+      const page = await s3.listObjectsPaged('/', prefix && `${checkedKey(prefix)}/`, PAGE_SIZE, token);
+      for (const { Key } of page?.objects ?? []) yield Key;
+      token = page?.nextContinuationToken;
+    } while (token);
+  }
+
+  async function remove(key: string): Promise<void> {
+    await s3.deleteObject(checkedKey(key));
+  }
+
+  return {
+    async put(key, bytes) {
+      await s3.putObject(checkedKey(key), bytes);
+    },
+    async get(key) {
+      const bytes = await s3.getObjectArrayBuffer(checkedKey(key));
+      return bytes ? Buffer.from(bytes) : undefined;
+    },
+    async removeAll(prefix) {
+      for await (const key of list(checkedKey(prefix))) await remove(key);
+    },
+    remove,
+    list,
+  };
+}

@@ -1,0 +1,133 @@
+import { setMaxListeners } from 'node:events';
+import { sql } from 'drizzle-orm';
+import PgBoss from 'pg-boss';
+import type { Database, Db } from '../db';
+import type { Job, JobHandler } from './job';
+
+export { defineJob, type Job, type JobHandler } from './job';
+
+export interface EnqueueOptions {
+  /** The job then exists only if this transaction commits. */
+  tx?: Db;
+  /** Higher goes first. */
+  priority?: number;
+  startAfter?: Date;
+}
+
+export interface Jobs {
+  enqueue<Data extends object>(job: Job<Data>, data: Data, options?: EnqueueOptions): Promise<void>;
+  /** Makes the queues exist, so that any process can enqueue. */
+  register(handlers: JobHandler[]): Promise<void>;
+  /** Runs the registered jobs in this process, until `close`. */
+  work(): Promise<void>;
+  countWaiting(): Promise<{ name: string; count: number }[]>;
+  close(): Promise<void>;
+}
+
+// New jobs are announced at once; this finds retries, schedules and lost signals.
+const POLL_MS = 3000;
+
+const topicOf = (name: string): string => `job:${name}`;
+
+function throughTransaction(tx: Db): PgBoss.Db {
+  return {
+    executeSql(text, values) {
+      const parts = text.split(/\$(\d+)/);
+      const chunks = parts.map((part, i) =>
+        i % 2 ? sql.param(values[Number(part) - 1] ?? null) : sql.raw(part),
+      );
+      return tx.execute(sql.join(chunks));
+    },
+  };
+}
+
+export async function openJobs(
+  { db, pool, signals, embedded }: Database,
+  onError: (error: unknown, job?: string) => void,
+): Promise<Jobs> {
+  const boss = new PgBoss({
+    db: { executeSql: (text, values) => pool.query(text, values) },
+    maintenanceIntervalSeconds: 5,
+    deleteAfterDays: 1,
+  });
+  boss.on('error', onError);
+  await boss.start();
+
+  const stopping = new AbortController();
+  setMaxListeners(0, stopping.signal);
+  const loops: Promise<void>[] = [];
+  let registered: JobHandler[] = [];
+
+  async function runOne(handler: JobHandler, job: PgBoss.Job<object>): Promise<void> {
+    try {
+      await handler.run(job.data, stopping.signal);
+      await boss.deleteJob(handler.name, job.id);
+    } catch (error) {
+      onError(error, handler.name);
+      await boss.fail(handler.name, job.id).catch(onError);
+    }
+  }
+
+  async function workOn(handler: JobHandler): Promise<void> {
+    const next = async (): Promise<PgBoss.Job<object> | undefined> =>
+      (await boss.fetch<object>(handler.name))[0];
+    for (;;) {
+      const job = await signals.waitFor(topicOf(handler.name), next, {
+        everyMs: POLL_MS,
+        stop: stopping.signal,
+      });
+      if (!job) return;
+      await runOne(handler, job);
+    }
+  }
+
+  return {
+    async enqueue({ name, retries = 3, timeoutSeconds = 900 }, data, { tx = db, ...options } = {}) {
+      const id = await boss.send(name, data, {
+        ...options,
+        retryLimit: retries,
+        retryDelay: 1,
+        retryBackoff: true,
+        expireInSeconds: timeoutSeconds,
+        db: throughTransaction(tx),
+      });
+      if (!id) throw new Error(`No feature handles the job "${name}".`);
+      await signals.send(tx, topicOf(name));
+    },
+
+    async register(handlers) {
+      registered = handlers;
+      const existing = new Set((await boss.getQueues()).map(({ name }) => name));
+      for (const { name } of handlers.filter((handler) => !existing.has(handler.name)))
+        await boss.createQueue(name);
+    },
+
+    async work() {
+      // Nobody else can hold the embedded database, so a job that is active now died with its process.
+      if (embedded) {
+        await pool.query(
+          `update pgboss.job set state = 'retry' where state = 'active' and retry_count < retry_limit`,
+        );
+      }
+      for (const handler of registered) {
+        const { name, cron, retries = 3, timeoutSeconds = 900, concurrency = 1 } = handler;
+        if (cron)
+          await boss.schedule(name, cron, {}, { retryLimit: retries, expireInSeconds: timeoutSeconds });
+        loops.push(...Array.from({ length: concurrency }, () => workOn(handler)));
+      }
+    },
+
+    async countWaiting() {
+      const { rows } = await pool.query<{ name: string; count: number }>(
+        `select name, count(*)::int as count from pgboss.job where state < 'active' group by name`,
+      );
+      return rows;
+    },
+
+    async close() {
+      stopping.abort();
+      await Promise.all(loops);
+      await boss.stop({ graceful: false });
+    },
+  };
+}

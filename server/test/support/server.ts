@@ -1,0 +1,58 @@
+import { createHttpServer } from '../../src/http/server';
+import type { Platform } from '../../src/platform';
+import { openService, type Service } from '../../src/service';
+import type { Environment } from '../../src/settings';
+import type { Task } from '../../src/task';
+import { type Client, codeIn, createClient, signInByEmail, type TestUser } from './client';
+import { testStorage } from './database';
+
+export interface TestServer {
+  url: string;
+  platform: Platform;
+  service: Service;
+  /** What the server has printed on its terminal. */
+  printed: string[];
+  anonymous: Client;
+  /** A new user unless the address is given. */
+  signIn(email?: string): Promise<TestUser>;
+  /** Runs a command's task, and returns its stdout lines. */
+  runTask<Input>(task: Task<Input>, input: Input): Promise<string[]>;
+  close(): Promise<void>;
+}
+
+/**
+ * The real server in this process, with its jobs running. The models load when first used;
+ * `service.prepare()` does all that `serve` does before it is ready, the sample shop included.
+ */
+export async function startTestServer(env: Environment = {}): Promise<TestServer> {
+  const storage = await testStorage();
+  const printed: string[] = [];
+  const service = await openService({ ...storage.env, ...env }, (line) => printed.push(line));
+  const http = await createHttpServer(service);
+  const url = await http.listen({ port: 0, host: '127.0.0.1' });
+  await service.platform.jobs.work();
+
+  return {
+    url,
+    service,
+    platform: service.platform,
+    printed,
+    anonymous: createClient(url),
+    signIn: (email) => signInByEmail(url, async (address) => codeIn(printed, address) ?? '', email),
+    async runTask(task, input) {
+      const lines: string[] = [];
+      const terminal = {
+        result: (line: string) => lines.push(line),
+        progress() {},
+        signal: new AbortController().signal,
+      };
+      await service.runTask(task.name, input, terminal);
+      return lines;
+    },
+    async close() {
+      await http.close();
+      await service.close();
+      await storage.remove();
+    },
+  };
+}
