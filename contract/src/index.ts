@@ -15,3 +15,4 @@ export * from './scans';
 export * from './shops';
 export * from './trends';
 export * from './vocabulary';
+export * from './wording';

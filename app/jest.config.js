@@ -1,0 +1,10 @@
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.ts'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gluestack-ui|@reduxjs|immer|react-redux))',
+  ],
+  testTimeout: 120_000,
+  maxWorkers: 2,
+};

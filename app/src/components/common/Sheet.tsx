@@ -1,0 +1,132 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { COLUMN_WIDTH, radius, space, themedStyles } from '../../styles/theme';
+import { ConfirmHost } from './ConfirmHost';
+import { DirectionView } from './DirectionView';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  /** A fixed share of the window's height, for children that bring their own list or change size. */
+  height?: number;
+  /** False for children that bring their own list. */
+  scroll?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+const DISMISS_DISTANCE = 100;
+const DISMISS_VELOCITY = 900;
+
+/** Open while it is rendered: a bottom sheet on phones, a centred dialog on wide windows. */
+export function Sheet({ title, onClose, height, scroll = true, footer, children }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const wide = window.width > COLUMN_WIDTH;
+  const drop = useSharedValue(40);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  const drag = Gesture.Pan()
+    .activeOffsetY(8)
+    .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
+      drop.set(withTiming(0));
+    });
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <DirectionView style={styles.fill}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={[StyleSheet.absoluteFill, styles.scrim]}
+          />
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={[styles.stage, wide && styles.stageWide, { paddingTop: insets.top + space.xl }]}
+          >
+            <Animated.View
+              onLayout={() => drop.set(withTiming(0, { duration: 180 }))}
+              style={[
+                styles.sheet,
+                wide && styles.dialog,
+                { paddingBottom: insets.bottom, height: height && height * window.height },
+                slide,
+              ]}
+            >
+              <GestureDetector gesture={drag}>
+                <View collapsable={false} style={styles.header}>
+                  <Text variant="heading" role="heading" style={styles.fill}>
+                    {title}
+                  </Text>
+                  <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+                </View>
+              </GestureDetector>
+              {scroll ? (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                  {children}
+                </ScrollView>
+              ) : (
+                <View style={styles.fill}>{children}</View>
+              )}
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </Animated.View>
+          </KeyboardAvoidingView>
+          <ConfirmHost />
+          <ToastHost placement="top" />
+        </DirectionView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim },
+  stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  stageWide: { justifyContent: 'center', alignItems: 'center' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    backgroundColor: colors.screen,
+    borderTopStartRadius: radius.sheet,
+    borderTopEndRadius: radius.sheet,
+    overflow: 'hidden',
+  },
+  dialog: { maxWidth: 560, marginBottom: space.xl, borderRadius: radius.sheet },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: space.edge,
+    paddingEnd: space.sm,
+    paddingVertical: space.sm,
+  },
+  content: { gap: space.md, padding: space.edge, paddingTop: space.xs },
+  footer: { gap: space.sm, paddingHorizontal: space.edge, paddingVertical: space.md },
+}));

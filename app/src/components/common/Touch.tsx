@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+export interface TouchProps extends Omit<PressableProps, 'style'> {
+  /** What a screen reader says; no control can be built without it. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Touch({ label, style, role = 'button', ...props }: TouchProps): ReactElement {
+  return (
+    <Pressable
+      {...props}
+      role={role}
+      aria-label={label}
+      style={({ pressed }) => [style, props.disabled ? { opacity: 0.45 } : pressed && { opacity: 0.6 }]}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRightToLeft } from '../i18n';
+import { SignInScreen } from '../screens/SignInScreen';
+import { selectUserId } from '../store/deviceSlice';
+import { useAppSelector } from '../store/hooks';
+import { useColors } from '../styles/theme';
+import { accountScreens } from './accountRoutes';
+import { chatScreens } from './chatRoutes';
+import { HomeTabs } from './HomeTabs';
+import { navigationRef } from './navigationRef';
+import { plannerScreens } from './plannerRoutes';
+import { scanScreens } from './scanRoutes';
+import type { RootParams } from './types';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+const SIGNED_IN_SCREENS = Object.entries({
+  Home: HomeTabs,
+  ...scanScreens,
+  ...plannerScreens,
+  ...chatScreens,
+  ...accountScreens,
+}) as [keyof RootParams, ComponentType][];
+
+export function RootNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const userId = useAppSelector(selectUserId);
+  const theme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: colors.screen, card: colors.screen, text: colors.text },
+  };
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      direction={useRightToLeft() ? 'rtl' : 'ltr'}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {userId === null ? (
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+        ) : (
+          SIGNED_IN_SCREENS.map(([name, screen]) => (
+            <Stack.Screen key={name} name={name} component={screen} />
+          ))
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

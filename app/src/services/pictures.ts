@@ -1,0 +1,21 @@
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { request } from './api';
+
+// Documents rather than the cache folder, which the system may empty while the user is offline.
+const folder = (): Directory => new Directory(Paths.document, 'pictures');
+
+/** A local address for a picture on our server, fetched once and then readable offline. */
+export async function keepPicture(path: string): Promise<string> {
+  const file = new File(folder(), await digestStringAsync(CryptoDigestAlgorithm.SHA256, path));
+  if (!file.exists) {
+    const bytes = await request<ArrayBuffer>({ url: path, responseType: 'arraybuffer' });
+    folder().create({ idempotent: true });
+    file.write(new Uint8Array(bytes));
+  }
+  return file.uri;
+}
+
+export async function forgetPictures(): Promise<void> {
+  if (folder().exists) folder().delete();
+}

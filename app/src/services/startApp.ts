@@ -1,0 +1,39 @@
+import { showLanguage } from '../i18n';
+import type { AppStore } from '../store';
+import { accountClosed, accountOpened } from '../store/deviceSlice';
+import { watchNetwork } from './network';
+import { restoreServerAddress } from './serverAddress';
+import { currentSession, onSessionChange, restoreSession } from './session';
+
+export type Stop = () => void;
+
+/** Loads an account's stored data into the store, without waiting for the network, then keeps it in step until stopped. */
+export type AccountService = (store: AppStore, userId: string) => Stop | Promise<Stop>;
+
+const ACCOUNT_SERVICES: AccountService[] = [watchNetwork];
+
+/** Restores what the device remembers, and runs the account services for whoever is signed in. */
+export async function startApp(store: AppStore): Promise<Stop> {
+  let stops: Stop[] = [];
+  const stopServices = (): void => stops.splice(0).forEach((stop) => stop());
+
+  async function followSession(): Promise<void> {
+    const userId = currentSession()?.userId ?? null;
+    if (userId === store.getState().device.userId) return;
+    stopServices();
+    store.dispatch(accountClosed());
+    if (!userId) return;
+    stops = await Promise.all(ACCOUNT_SERVICES.map((start) => start(store, userId)));
+    store.dispatch(accountOpened(userId));
+  }
+
+  await Promise.all([restoreServerAddress(), restoreSession()]);
+  await showLanguage();
+  let following = followSession();
+  const stopFollowing = onSessionChange(() => (following = following.then(followSession)));
+  await following;
+  return () => {
+    stopFollowing();
+    stopServices();
+  };
+}

@@ -1,0 +1,24 @@
+import {
+  combineSlices,
+  configureStore,
+  type EnhancedStore,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { accountClosed, deviceSlice } from './deviceSlice';
+
+const slices = combineSlices(deviceSlice);
+
+export type RootState = ReturnType<typeof slices>;
+export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
+export type AppThunk<T = void> = ThunkAction<T, RootState, undefined, UnknownAction>;
+export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
+
+export const createStore = (): AppStore =>
+  configureStore({
+    reducer: (state: RootState | undefined, action: UnknownAction) =>
+      slices(accountClosed.match(action) ? undefined : state, action),
+    // These development checks walk the whole state on every action, which is slow with a large wardrobe.
+    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+  });
