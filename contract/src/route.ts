@@ -12,8 +12,8 @@ export interface Route {
   body?: z.ZodType;
   /** Multipart text fields, followed by one file named `image`. */
   upload?: z.ZodObject;
-  /** `'picture'` is image bytes; a route with no response answers 204. */
-  response?: z.ZodType | 'picture';
+  /** `'picture'` and `'zip'` are bytes; a route with no response answers 204. */
+  response?: z.ZodType | 'picture' | 'zip';
 }
 
 export const route = <const R extends Route>(description: R): R => description;
