@@ -25,8 +25,6 @@ export const shops = pgTable('shops', {
   readAt: timestamp('read_at', { withTimezone: true }).notNull().defaultNow(),
   /** When the last import ended, well or badly; null while one is unfinished. */
   endedAt: timestamp('ended_at', { withTimezone: true }),
-  /** Renewed by the process that is importing it; an old value is an import that was interrupted. */
-  heartbeatAt: timestamp('heartbeat_at', { withTimezone: true }),
   /** Of the last import that went well. */
   report: jsonb('report').$type<ImportReport>(),
   error: text('error'),

@@ -1,0 +1,63 @@
+import { ShopError } from '../../shop-error';
+import { squeeze } from '../../rules/text';
+import { type FeedRow, type Field, FIELDS, firstOf, type Layout } from '../row';
+
+/** Best first: Google Merchant's names, Awin's, Partner-ads', then everyday ones. */
+const NAMES: Record<Field, string> = {
+  id: 'id merchantproductid awproductid produktid productid offerid sku',
+  groupId: 'itemgroupid parentproductid styleid groupid parentid',
+  title: 'title productname produktnavn name producttitle',
+  brand: 'brand brandname manufacturer vendor',
+  merchant: 'merchantname forhandler',
+  link: 'link awdeeplink merchantdeeplink vareurl producturl url deeplink',
+  picture: 'imagelink merchantimageurl largeimage awimageurl billedurl imageurl image picture',
+  price: 'price searchprice nypris regularprice pricevalue',
+  salePrice: 'saleprice salepricevalue',
+  wasPrice: 'productpriceold glpris priceold oldprice compareatprice wasprice',
+  saleDates: 'salepriceeffectivedate',
+  saleStart: 'salestart',
+  saleEnd: 'saleend',
+  currency: 'currency pricecurrency currencycode',
+  availability: 'availability instock lagerantal stockstatus stockquantity inventory stock quantity',
+  color: 'color colour',
+  size: 'size fashionsize',
+  gender: 'gender fashionsuitablefor',
+  ageGroup: 'agegroup',
+  category: 'googleproductcategory merchantcategory kategorinavn category categoryname',
+  productType: 'producttype merchantproductcategorypath fashioncategory',
+  tags: 'tags',
+  gtin: 'gtin ean productgtin upc barcode',
+  mpn: 'mpn',
+};
+
+/** One product or size to a record, with the operator's own column names in place of ours. */
+export function flatLayout(mapping: Record<string, string> = {}): Layout {
+  const namesOf = (field: Field): string[] =>
+    mapping[field] ? [squeeze(mapping[field])] : NAMES[field].split(' ');
+  const fields = FIELDS.map((field) => [field, namesOf(field)] as const);
+  const mapped = FIELDS.filter((field) => mapping[field]).map((field) => [
+    `${field} ("${mapping[field]}")`,
+    namesOf(field),
+  ]);
+  const essential = (['title', 'price', 'link', 'picture'] as const)
+    .filter((field) => !mapping[field])
+    .map((field) => [
+      field === 'picture' ? 'picture (image_link)' : field,
+      field === 'price' ? [...namesOf(field), ...namesOf('salePrice')] : namesOf(field),
+    ]);
+  return {
+    needs: Object.fromEntries([...essential, ...mapped]),
+    rowsOf(cells) {
+      const row: FeedRow = {};
+      for (const [field, names] of fields) row[field] = firstOf(cells, ...names);
+      if (cells.get('isforsale') === '0') row.availability = 'unavailable';
+      return [row];
+    },
+  };
+}
+
+export const unknownLayout = (lacks: readonly string[], found: readonly string[]): ShopError =>
+  new ShopError(
+    `Unknown layout: the feed lacks ${lacks.join(', ')}. It has: ${found.slice(0, 40).join(', ').slice(0, 600) || 'nothing'}. ` +
+      'Name each missing column with --map FIELD=COLUMN.',
+  );

@@ -1,0 +1,104 @@
+import type { FeedRow } from '../row';
+
+type Node = Record<string, unknown>;
+
+export const isNode = (value: unknown): value is Node =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+const nodesOf = (value: unknown): Node[] => [value].flat().filter(isNode);
+
+/** Any value may be a list, or a thing that carries it under one of `keys`. */
+function textOf(value: unknown, ...keys: string[]): string | undefined {
+  const first: unknown = [value].flat()[0];
+  const plain = isNode(first) ? [...keys, '@value'].map((key) => first[key]).find(Boolean) : first;
+  return typeof plain === 'string' || typeof plain === 'number'
+    ? String(plain).trim() || undefined
+    : undefined;
+}
+
+const isA = (node: Node, type: RegExp): boolean =>
+  [node['@type']].flat().some((name) => typeof name === 'string' && type.test(name));
+
+const gtinOf = (node: Node): string | undefined =>
+  textOf(node.gtin ?? node.gtin13 ?? node.gtin14 ?? node.gtin12 ?? node.gtin8);
+
+/** An AggregateOffer speaks for its offers only where they give no price. */
+const offersOf = (product: Node): Node[] =>
+  nodesOf(product.offers).flatMap((offer) => {
+    const priced = nodesOf(offer.offers).filter((inner) => inner.price !== undefined);
+    return priced.length > 0
+      ? priced.map((inner) => ({ priceCurrency: offer.priceCurrency, ...inner }))
+      : [offer];
+  });
+
+function rowOf(product: Node, offer: Node): FeedRow {
+  const specifications = nodesOf(offer.priceSpecification).filter(
+    (price) => !price.validForMemberTier && !isA(price, /Delivery|Payment/),
+  );
+  const former = specifications.find((price) =>
+    /(ListPrice|StrikethroughPrice)$/.test(textOf(price.priceType) ?? ''),
+  );
+  const current = specifications.find((price) => price !== former);
+  const [item = {}] = nodesOf(offer.itemOffered);
+  const [audience = {}] = nodesOf(product.audience);
+  const id = textOf(product.sku ?? product.productID);
+  const price = textOf(offer.price ?? current?.price ?? offer.lowPrice);
+  return {
+    id: textOf(offer.sku) ?? id,
+    groupId:
+      textOf(
+        product.productGroupID ?? product.inProductGroupWithID ?? product.isVariantOf,
+        'productGroupID',
+        '@id',
+      ) ??
+      id ??
+      textOf(product.url ?? product.name),
+    title: textOf(product.name),
+    brand: textOf(product.brand, 'name'),
+    link: textOf(offer.url ?? product.url),
+    picture: textOf(product.image, 'contentUrl', 'url'),
+    price,
+    wasPrice: textOf(former?.price),
+    decimal: '.',
+    currency: textOf(offer.priceCurrency ?? current?.priceCurrency),
+    availability: textOf(offer.availability, '@id'),
+    color: textOf(item.color ?? product.color),
+    size: textOf(item.size ?? product.size, 'name'),
+    gender: textOf(audience.suggestedGender),
+    ageGroup: Number(audience.suggestedMaxAge ?? Infinity) <= 13 ? 'kids' : undefined,
+    productType: textOf(product.category, 'name'),
+    gtin: gtinOf(offer) ?? gtinOf(product),
+    mpn: textOf(offer.mpn ?? product.mpn),
+  };
+}
+
+function productRows(product: Node): FeedRow[] {
+  const variants = nodesOf(product.hasVariant).filter((variant) => variant.offers);
+  if (variants.length > 0) {
+    const productGroupID = product.productGroupID ?? product['@id'] ?? product.name;
+    return variants.flatMap((variant) =>
+      productRows({
+        ...product,
+        ...variant,
+        name: product.name ?? variant.name,
+        productGroupID,
+        hasVariant: [],
+      }),
+    );
+  }
+  const offers = offersOf(product);
+  if (offers.length === 0) return isA(product, /ProductGroup$/) ? [] : [rowOf(product, {})];
+  return offers.map((offer) => rowOf(product, offer));
+}
+
+const DEEPEST_WRAPPING = 6;
+
+/** A page's own products, and not those that they merely recommend. */
+export function jsonLdRows(value: unknown, depth = 0): FeedRow[] {
+  if (depth > DEEPEST_WRAPPING) return [];
+  return nodesOf(value).flatMap((node) =>
+    isA(node, /(^|[/:])(Individual)?Product(Group)?$/i)
+      ? productRows(node)
+      : jsonLdRows(node['@graph'] ?? node.mainEntity ?? node.itemListElement ?? node.item, depth + 1),
+  );
+}

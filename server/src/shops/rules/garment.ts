@@ -1,0 +1,113 @@
+import { type Category, CATEGORY_OF_TYPE, type GarmentType } from '@outfit/contract';
+import { HEAD_FIRST, HEAD_LAST, type Meaning } from './garment-words';
+import { SKIP, type Skip } from './skip';
+import { fold, wordSet } from './text';
+
+export interface Garment {
+  category?: Category;
+  type?: GarmentType;
+}
+
+interface Word {
+  meaning: Meaning;
+  leads: boolean;
+}
+
+const entries = [HEAD_LAST, HEAD_FIRST].flatMap((lists) =>
+  Object.entries(lists).flatMap(([meaning, words]) =>
+    [...wordSet(words)].map((word): [string, Word] => [
+      word,
+      { meaning: meaning as Meaning, leads: lists === HEAD_FIRST },
+    ]),
+  ),
+);
+const WORDS = new Map(entries.map(([word, entry]) => [word.replace('*', ''), entry]));
+const anyOf = (words: string[]): string => words.sort((a, b) => b.length - a.length).join('|');
+const COMPOUND_END = new RegExp(
+  `(${anyOf(entries.flatMap(([word]) => (word.startsWith('*') ? [word.slice(1)] : [])))})(?:en|er|e|n|r)?$`,
+);
+const UNSPACED = new RegExp(
+  anyOf([...WORDS.keys()].filter((word) => /[\u0e00-\u0e7f\u3040-\ud7af]/.test(word))),
+  'g',
+);
+
+const lookUp = (word: string): Word | undefined =>
+  WORDS.get(word) ??
+  WORDS.get(word.replace(/s$|^ال/, '')) ??
+  WORDS.get(word.replace(/es$|(?<=.{4})(en|er|e)$/, '')) ??
+  WORDS.get(COMPOUND_END.exec(word)?.[1] ?? '');
+
+/** The thing that a name is about, passing over the things that merely describe it. */
+function headOf(name: string): Meaning | undefined {
+  const tokens = name.replace(UNSPACED, ' $& ').match(/[\p{L}\p{M}]+/gu) ?? [];
+  const found: Word[] = [];
+  for (let at = 0; at < tokens.length; at++) {
+    const phrase = tokens[at + 1] ? lookUp(`${tokens[at]}_${tokens[at + 1]}`) : undefined;
+    const word =
+      phrase && (phrase !== lookUp(tokens[at + 1]!) || WORDS.has(`${tokens[at]}_${tokens[at + 1]}`))
+        ? phrase
+        : lookUp(tokens[at]!);
+    if (word?.leads && at === 0) return word.meaning;
+    if (word && word.meaning !== 'noise') found.push(word);
+    if (word && word === phrase) at++;
+  }
+  return (found.findLast((word) => !word.leads) ?? found[0])?.meaning;
+}
+
+const TITLE_BREAK = /\s(?:with|in|for|mit|für|fur|aus|met|med|avec|con|com|[-–—|])\s|[,(]/;
+const titleMeaning = (title: string): Meaning | undefined =>
+  fold(title).split(TITLE_BREAK).map(headOf).find(Boolean);
+
+function garmentOf(meaning: Meaning | undefined): Garment {
+  if (meaning?.startsWith('any_')) return { category: meaning.slice(4) as Category };
+  const type = meaning as GarmentType;
+  return type in CATEGORY_OF_TYPE ? { category: CATEGORY_OF_TYPE[type], type } : {};
+}
+
+const isLeftOut = (meaning: Meaning | undefined): boolean =>
+  meaning === 'underwear' || meaning === 'not_clothing';
+
+/** A shelf may list several things: "Coats & Jackets" still names a category, but "Bras & Tanks" names nothing. */
+function shelfMeaning(shelf: string): Meaning | undefined {
+  const meanings = shelf.split(/[&,+]|\s(?:and|und|et|y|e|og|och|en|и)\s/).map(headOf);
+  if (new Set(meanings).size === 1) return meanings[0];
+  const categories = new Set(meanings.map((meaning) => garmentOf(meaning).category));
+  const [category] = categories;
+  return categories.size === 1 && category ? `any_${category}` : undefined;
+}
+
+// prettier-ignore
+const GOOGLE_CATEGORY_IDS: Record<string, Meaning> = {
+  212: 'any_top', 204: 'any_bottom', 207: 'shorts', 1581: 'skirt', 2271: 'any_dress', 5250: 'jumpsuit', 203: 'any_outerwear',
+  5598: 'any_outerwear', 1831: 'vest', 187: 'any_shoes', 167: 'any_accessory', 169: 'belt', 173: 'any_accessory', 177: 'scarf',
+  178: 'sunglasses', 188: 'any_accessory', 201: 'watch', 3032: 'any_bag', 100: 'backpack', 213: 'underwear',
+};
+
+const GOOGLE_OTHER_GOODS =
+  /^(animals|arts & entertainment|business & industrial|cameras & optics|electronics|food, beverages|furniture|hardware|health & beauty|home & garden|media|office supplies|software|toys & games|vehicles & parts)\b(?!.*(glasses|watch))/;
+
+function pathMeanings(path: string): Meaning[] {
+  if (/^\d+$/.test(path)) return GOOGLE_CATEGORY_IDS[path] ? [GOOGLE_CATEGORY_IDS[path]] : [];
+  if (GOOGLE_OTHER_GOODS.test(path)) return ['not_clothing'];
+  return path.split(/[>/|»]/).flatMap((shelf) => shelfMeaning(shelf) ?? []);
+}
+
+/** Shelves on which shops also put jackets or bags. */
+const LOOSE_SHELVES: (Meaning | undefined)[] = ['any_top', 'any_accessory', undefined];
+
+/** What the feed says a product is, from its category paths, most trusted first, and its title. */
+export function classifyGarment(title: string, paths: readonly string[]): Garment | Skip {
+  const named = titleMeaning(title);
+  const shelves = paths.map((path) => pathMeanings(fold(path))).filter((meanings) => meanings.length > 0);
+  const leftOut = [named, ...(shelves[0] ?? [])].find(isLeftOut);
+  if (leftOut) return { reason: leftOut === 'underwear' ? SKIP.underwear : SKIP.notClothing };
+
+  const deepest = shelves.map((meanings) => meanings.at(-1));
+  const shelf =
+    deepest.find((meaning) => !LOOSE_SHELVES.includes(meaning) && !isLeftOut(meaning)) ?? deepest[0];
+  const [byShelf, byTitle] = [garmentOf(shelf), garmentOf(named)];
+  if (byTitle.category === byShelf.category) return byTitle.type ? byTitle : byShelf;
+  return LOOSE_SHELVES.includes(shelf) && byTitle.category && (named !== 'vest' || !shelf)
+    ? byTitle
+    : byShelf;
+}

@@ -1,0 +1,56 @@
+import type { Department, GarmentType } from '@outfit/contract';
+import * as extras from './extras';
+import * as lower from './lower';
+import * as tops from './tops';
+
+export type SamplePiece = [
+  title: string,
+  type: GarmentType,
+  department: Department,
+  price: string,
+  drawing: string,
+];
+
+export const SAMPLE_PIECES: SamplePiece[] = [
+  ['White T-shirt', 't_shirt', 'unisex', '15.00', tops.tee('#F4F3EF')],
+  ['Black T-shirt', 't_shirt', 'unisex', '15.00', tops.tee('#26262A')],
+  ['Striped T-shirt', 't_shirt', 'unisex', '22.00', tops.tee('url(#stripes)')],
+  ['Light blue shirt', 'shirt', 'unisex', '39.00', tops.shirt('#B5CDE6')],
+  ['Checked shirt', 'shirt', 'men', '42.00', tops.shirt('url(#checks)')],
+  ['Pink blouse', 'blouse', 'women', '45.00', tops.blouse('#F0C4CB')],
+  ['Cream sweater', 'sweater', 'unisex', '59.00', tops.sweater('#EDE2C8')],
+  ['Grey hoodie', 'hoodie', 'unisex', '44.00', tops.hoodie('#A4A5A9')],
+  ['Blue straight jeans', 'jeans', 'unisex', '59.00', lower.jeans('#3F628F')],
+  ['Light wide jeans', 'jeans', 'women', '54.00', lower.jeans('#8FAFCF', 96)],
+  ['Dark slim jeans', 'jeans', 'unisex', '69.00', lower.jeans('#222F4B', 66)],
+  ['Black trousers', 'trousers', 'unisex', '55.00', lower.trousers('#2A2A2F')],
+  ['Beige chinos', 'trousers', 'men', '49.00', lower.trousers('#CDB798')],
+  ['Denim shorts', 'shorts', 'unisex', '32.00', lower.denimShorts('#6489B5')],
+  ['Green pleated skirt', 'skirt', 'women', '48.00', lower.pleatedSkirt('#3D7459')],
+  ['Black mini skirt', 'skirt', 'women', '29.00', lower.miniSkirt('#2A2A2F')],
+  ['Floral dress', 'dress', 'women', '69.00', lower.dayDress('url(#flowers)')],
+  ['White summer dress', 'dress', 'women', '58.00', lower.dayDress('#F5F1E6')],
+  ['Black sheath dress', 'dress', 'women', '79.00', lower.sheathDress('#26262A')],
+  ['Red evening dress', 'evening_dress', 'women', '129.00', lower.gown('#B0222F')],
+  ['Blue denim jacket', 'denim_jacket', 'unisex', '69.00', tops.denimJacket('#4C729F')],
+  ['Light denim jacket', 'denim_jacket', 'unisex', '62.00', tops.denimJacket('#93B2D1')],
+  ['Black biker jacket', 'leather_jacket', 'unisex', '159.00', tops.bikerJacket('#232327')],
+  ['Navy blazer', 'blazer', 'unisex', '119.00', tops.blazer('#2A3859')],
+  ['Camel coat', 'coat', 'unisex', '179.00', tops.overcoat('#B98A57')],
+  ['Beige trench coat', 'trench_coat', 'women', '139.00', tops.trenchCoat('#D3BF9F')],
+  ['Olive puffer jacket', 'puffer', 'unisex', '99.00', tops.puffer('#6B6E45')],
+  ['White sneakers', 'sneakers', 'unisex', '65.00', extras.sneaker('#F7F7F5')],
+  ['Black sneakers', 'sneakers', 'unisex', '59.00', extras.sneaker('#2C2C31')],
+  ['Brown ankle boots', 'ankle_boots', 'unisex', '109.00', extras.ankleBoot('#7A4E2D')],
+  ['Black heels', 'heels', 'women', '75.00', extras.pump('#26262A')],
+  ['Burgundy loafers', 'loafers', 'unisex', '89.00', extras.loafer('#64262C')],
+  ['Camel tote', 'tote', 'women', '85.00', extras.tote('#BC8750')],
+  ['Black shoulder bag', 'shoulder_bag', 'women', '72.00', extras.shoulderBag('#29292D')],
+  ['Olive backpack', 'backpack', 'unisex', '55.00', extras.backpack('#6B6E45')],
+  ['Navy cap', 'cap', 'unisex', '19.00', extras.cap('#2A3859')],
+  ['Straw hat', 'hat', 'women', '28.00', extras.sunHat('#E2C98F')],
+  ['Black sunglasses', 'sunglasses', 'unisex', '35.00', extras.sunglasses('#1B1B1D')],
+  ['Brown belt', 'belt', 'unisex', '25.00', extras.belt('#6F472A')],
+  ['Checked scarf', 'scarf', 'unisex', '27.00', extras.scarf('url(#checks)')],
+  ['Leather watch', 'watch', 'unisex', '95.00', extras.watch('#63432C')],
+];
