@@ -34,7 +34,31 @@ export type Profile = z.infer<typeof Profile>;
 export const Session = z.object({ accessToken: z.string(), refreshToken: z.string(), userId: Id });
 export type Session = z.infer<typeof Session>;
 
-const Email = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const Email = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const EmailCode = z.string().regex(/^\d{6}$/);
+
+export const Provider = z.enum(['apple', 'google']);
+export type Provider = z.infer<typeof Provider>;
+
+export const APP_SCHEME = 'outfitfinder';
+
+/** Where the phone app waits for the end of a sign-in in the browser. */
+export const APP_SIGN_IN_URI = `${APP_SCHEME}://signed-in`;
+
+/** Opens the phone app, which asks whether to use that server. */
+export const connectLink = (serverUrl: string): string =>
+  `${APP_SCHEME}://connect?server=${encodeURIComponent(serverUrl)}`;
+
+/** An OAuth authorization endpoint with PKCE, which passes the browser on to the provider. */
+export const authorizePath = (provider: Provider): string => `/auth/${provider}/authorize`;
+
+export const getSignInOptions = route({
+  method: 'GET',
+  path: '/auth/providers',
+  summary: 'The sign-in providers that this server offers besides e-mail',
+  public: true,
+  response: z.object({ providers: z.array(Provider) }),
+});
 
 export const sendEmailCode = route({
   method: 'POST',
@@ -45,20 +69,83 @@ export const sendEmailCode = route({
   response: z.object({ delivery: z.enum(['mail', 'terminal']) }),
 });
 
+export const Credentials = z.union([
+  z.object({ provider: z.literal('email'), email: Email, code: EmailCode }),
+  z.object({ provider: Provider, code: text(200), codeVerifier: text(128) }),
+  z.object({
+    provider: Provider,
+    idToken: text(8000),
+    nonce: text(200).optional(),
+    /** Apple's, from which we get the token to revoke when the account is deleted. */
+    authorizationCode: text(500).optional(),
+  }),
+]);
+export type Credentials = z.infer<typeof Credentials>;
+
 export const createSession = route({
   method: 'POST',
   path: '/auth/session',
-  summary: 'Sign in',
+  summary: "Sign in with an e-mail code, the code of a browser sign-in, or a provider's ID token",
   public: true,
-  body: z.object({ provider: z.literal('email'), email: Email, code: z.string().regex(/^\d{6}$/) }),
+  body: Credentials,
   response: Session,
 });
+
+const RefreshToken = z.object({ refreshToken: z.string().max(500) });
 
 export const refreshSession = route({
   method: 'POST',
   path: '/auth/refresh',
   summary: 'Exchange a refresh token for a new pair of tokens',
   public: true,
-  body: z.object({ refreshToken: z.string().max(500) }),
+  body: RefreshToken,
   response: Session,
+});
+
+export const endSession = route({
+  method: 'POST',
+  path: '/auth/sign-out',
+  summary: "End a device's session, and its push notifications",
+  public: true,
+  body: RefreshToken,
+});
+
+const OwnedProfile = Profile.extend({ userId: Id });
+
+export const getProfile = route({
+  method: 'GET',
+  path: '/profile',
+  summary: 'The profile; 404 until one has been saved',
+  response: OwnedProfile,
+});
+
+export const putProfile = route({
+  method: 'PUT',
+  path: '/profile',
+  summary: 'Save the profile unless a newer one is stored; answers with the one that stands',
+  body: Profile.partial({ updatedAt: true }),
+  response: OwnedProfile,
+});
+
+export const Account = z.object({ id: Id, email: z.string().nullable(), createdAt: Instant });
+export type Account = z.infer<typeof Account>;
+
+export const getAccount = route({
+  method: 'GET',
+  path: '/account',
+  summary: 'Who is signed in',
+  response: Account,
+});
+
+export const exportAccount = route({
+  method: 'GET',
+  path: '/account/export',
+  summary: "A zip of the account's records and pictures",
+  response: 'zip',
+});
+
+export const deleteAccount = route({
+  method: 'DELETE',
+  path: '/account',
+  summary: 'Delete the account with all its records and files',
 });

@@ -1,3 +1,4 @@
+import { accountsFeature } from './accounts';
 import type { Feature } from './feature';
 import type { Platform } from './platform';
 
@@ -11,5 +12,6 @@ export async function composeFeatures(platform: Platform): Promise<Feature[]> {
   const exportAccount = async (userId: string): Promise<Record<string, unknown>> =>
     Object.assign({}, ...(await Promise.all(features.map((feature) => feature.exportAccount?.(userId)))));
 
+  add(accountsFeature(platform, { exportAccount }));
   return features;
 }
