@@ -1,0 +1,72 @@
+import type { Offer } from '@outfit/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatMoney } from '../../i18n/format';
+import { openOffer } from '../../services/openOffer';
+import { radius, space, themedStyles } from '../../styles/theme';
+import { IconButton } from '../common/IconButton';
+import { Picture } from '../common/Picture';
+import { Text } from '../common/Text';
+import { Touch } from '../common/Touch';
+import { OfferBadges, useOfferBadges, type Marked } from './OfferBadges';
+import { OfferPrice } from './OfferPrice';
+
+interface Props extends Marked {
+  onPress(): void;
+}
+
+export const sellerOf = ({ brand, store }: Offer): string =>
+  [...new Set([brand, store])].filter(Boolean).join(' · ');
+
+export function OfferRow({ offer, lowest, onPress }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const badges = useOfferBadges({ offer, lowest }).map(({ label }) => label);
+  return (
+    <View testID="offer" style={styles.row}>
+      <Touch
+        label={[offer.title, sellerOf(offer), formatMoney(offer), ...badges].join(', ')}
+        onPress={onPress}
+        style={styles.body}
+      >
+        <Picture uri={offer.imageUrl} style={styles.picture} />
+        <View style={styles.words}>
+          <OfferBadges offer={offer} lowest={lowest} />
+          <Text variant="label" numberOfLines={2}>
+            {offer.title}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {sellerOf(offer)}
+          </Text>
+          <OfferPrice offer={offer} />
+        </View>
+      </Touch>
+      <IconButton
+        icon="open-in-new"
+        label={t('offers.openAt', { store: offer.store })}
+        onPress={() => openOffer(offer)}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingEnd: space.xs,
+    borderRadius: radius.tile,
+    backgroundColor: colors.tile,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    paddingEnd: 0,
+  },
+  picture: { width: 80, height: 100, borderRadius: radius.small, backgroundColor: colors.productBackdrop },
+  words: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,32 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { Photo } from './types';
+
+// Resolved on each use, since iOS moves an app's folders when it is updated.
+const fileOf = (key: string): File => new File(Paths.document, 'photos', `${key}.jpg`);
+
+export const photoAt = (uri: string): Photo => ({
+  uri,
+  file: { uri, name: 'photo.jpg', type: 'image/jpeg' },
+});
+
+/** Keeps a photo across restarts. An account's keys start with its `accountPrefix`. */
+export async function keepPhoto(key: string, photo: Photo): Promise<void> {
+  const file = fileOf(key);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  await new File(photo.uri).copy(file, { overwrite: true });
+}
+
+export async function loadPhoto(key: string): Promise<Photo | undefined> {
+  const file = fileOf(key);
+  return file.exists ? photoAt(file.uri) : undefined;
+}
+
+export async function dropPhoto(key: string): Promise<void> {
+  const file = fileOf(key);
+  if (file.exists) file.delete();
+}
+
+export async function dropPhotosUnder(prefix: string): Promise<void> {
+  const folder = new Directory(Paths.document, 'photos', prefix);
+  if (folder.exists) folder.delete();
+}
