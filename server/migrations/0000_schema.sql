@@ -56,6 +56,43 @@ CREATE TABLE "pictures" (
 	CONSTRAINT "pictures_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "scan_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"scan_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"category" text NOT NULL,
+	"box" jsonb NOT NULL,
+	"confidence" double precision NOT NULL,
+	"person" integer,
+	"mask_width" integer NOT NULL,
+	"mask_height" integer NOT NULL,
+	"mask" "bytea" NOT NULL,
+	"type" text,
+	"color" text,
+	"pattern" text,
+	"appearance" jsonb,
+	"embedding" "bytea",
+	"matches" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"told" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "scans" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"status" text NOT NULL,
+	"error_code" text,
+	"image_hash" text NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"started_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "scans_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "price_history" (
 	"product" uuid NOT NULL,
 	"read_at" timestamp with time zone NOT NULL,
@@ -129,6 +166,8 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pictures" ADD CONSTRAINT "pictures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scan_items" ADD CONSTRAINT "scan_items_user_id_scan_id_scans_user_id_id_fk" FOREIGN KEY ("user_id","scan_id") REFERENCES "public"."scans"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "price_history" ADD CONSTRAINT "price_history_product_products_id_fk" FOREIGN KEY ("product") REFERENCES "public"."products"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unwearable_pictures" ADD CONSTRAINT "unwearable_pictures_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -137,6 +176,10 @@ CREATE INDEX "email_codes_email" ON "email_codes" USING btree ("email");--> stat
 CREATE INDEX "identities_user" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tokens_session" ON "tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "scan_items_by_scan" ON "scan_items" USING btree ("user_id","scan_id");--> statement-breakpoint
+CREATE INDEX "scan_items_by_age" ON "scan_items" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "scans_by_age" ON "scans" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "scans_in_progress" ON "scans" USING btree ("started_at") WHERE "scans"."status" = 'analysing';--> statement-breakpoint
 CREATE INDEX "products_shop" ON "products" USING btree ("shop_id","id");--> statement-breakpoint
 CREATE INDEX "products_picture" ON "products" USING btree ("picture_id");--> statement-breakpoint
 CREATE INDEX "products_identity" ON "products" USING gin ("identity_keys");--> statement-breakpoint
