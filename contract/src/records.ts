@@ -87,6 +87,8 @@ export const Plan = Synced.extend({
   stylebookId: Id.nullish(),
   lookId: Id.nullish(),
   worn: z.boolean().nullish(),
+  /** What was on the body that day, which later edits of the look do not change. */
+  wornItemIds: z.array(Id).max(LOOK_PIECES.max).nullish(),
 });
 export type Plan = z.infer<typeof Plan>;
 

@@ -1,6 +1,8 @@
 import { accountsFeature } from './accounts';
 import type { Feature } from './feature';
+import { picturesFeature } from './pictures';
 import type { Platform } from './platform';
+import { syncFeature } from './sync';
 
 /** The one place where features are made and handed what they need of each other. */
 export async function composeFeatures(platform: Platform): Promise<Feature[]> {
@@ -13,5 +15,7 @@ export async function composeFeatures(platform: Platform): Promise<Feature[]> {
     Object.assign({}, ...(await Promise.all(features.map((feature) => feature.exportAccount?.(userId)))));
 
   add(accountsFeature(platform, { exportAccount }));
+  add(syncFeature(platform));
+  add(picturesFeature(platform));
   return features;
 }

@@ -6,9 +6,11 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { accountSlice } from './accountSlice';
 import { accountClosed, deviceSlice } from './deviceSlice';
+import { recordsSlice } from './records/slice';
 
-const slices = combineSlices(deviceSlice);
+const slices = combineSlices(deviceSlice, recordsSlice, accountSlice);
 
 export type RootState = ReturnType<typeof slices>;
 export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;

@@ -1,0 +1,68 @@
+import type { Category, Piece, Placement, WardrobeItem } from '@outfit/contract';
+import { useMemo } from 'react';
+import { useAppSelector } from '../../store/hooks';
+import { selectItemsById } from '../../store/records/selectors';
+import { layOut, withinCanvas } from './layout';
+
+/** A piece together with what it stands for. */
+export interface ShownPiece<Source extends Piece = Piece> extends Pick<
+  WardrobeItem,
+  'name' | 'type' | 'imageUrl' | 'color'
+> {
+  piece: Source;
+  category: Category;
+  item?: WardrobeItem;
+  placement: Placement;
+}
+
+/** Leaves out a piece whose item another device has deleted. */
+export function showPieces<Source extends Piece>(
+  pieces: readonly Source[],
+  items: Map<string, WardrobeItem>,
+): ShownPiece<Source>[] {
+  const shown = pieces.flatMap((piece): Omit<ShownPiece<Source>, 'placement'>[] => {
+    const item = items.get(piece.wardrobeItemId ?? '');
+    if (item)
+      return [
+        {
+          piece,
+          item,
+          name: item.name,
+          category: item.category,
+          type: item.type,
+          color: item.color,
+          imageUrl: item.imageUrl,
+        },
+      ];
+    if (piece.wardrobeItemId && !piece.offer) return [];
+    return [
+      {
+        piece,
+        name: piece.offer?.title ?? piece.note,
+        category: piece.category ?? 'accessory',
+        color: '',
+        imageUrl: piece.offer?.imageUrl,
+      },
+    ];
+  });
+  const automatic = layOut(shown);
+  return shown.map((each, index) => ({
+    ...each,
+    placement: each.piece.placement ? withinCanvas(each.piece.placement) : automatic[index]!,
+  }));
+}
+
+export function useShownPieces<Source extends Piece>(
+  pieces: readonly Source[] | undefined,
+): ShownPiece<Source>[] {
+  const items = useAppSelector(selectItemsById);
+  return useMemo(() => showPieces(pieces ?? [], items), [pieces, items]);
+}
+
+export const pieceOfItem = ({ id, category }: WardrobeItem): Piece => ({
+  wardrobeItemId: id,
+  category,
+  note: '',
+});
+
+export const pieceNames = (pieces: ShownPiece[]): string => pieces.map(({ name }) => name).join(', ');

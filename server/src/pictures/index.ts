@@ -1,0 +1,35 @@
+import { getPicture, pictureClothes, pictureScanItem } from '@outfit/contract';
+import type { Feature } from '../feature';
+import { ApiError } from '../http/api-error';
+import type { Platform } from '../platform';
+import { itemInPhoto } from '../scans/photos';
+import { pictureEachGarment, pictureGarment } from './garments';
+import { pictureKey } from './store';
+
+export { keepOfferPictures } from './offers';
+export { listPictureOwners, readAppearances, sweepPictures } from './store';
+
+const PHOTOS_PER_MINUTE = 120;
+
+export function picturesFeature(platform: Platform): Feature {
+  return {
+    routes(api) {
+      api.route(getPicture, async ({ userId, params }) => {
+        const bytes = await platform.files.get(pictureKey(userId, params.id));
+        if (!bytes) throw new ApiError('not_found');
+        return { bytes, type: 'image/webp' as const };
+      });
+      api.route(pictureClothes, ({ userId, image }) => pictureEachGarment(platform, userId, image), {
+        perMinute: PHOTOS_PER_MINUTE,
+      });
+      api.route(
+        pictureScanItem,
+        async ({ userId, body }) => {
+          const { jpeg, item } = await itemInPhoto(platform, userId, body.scanId, body.itemId);
+          return pictureGarment(platform, userId, jpeg, item);
+        },
+        { perMinute: PHOTOS_PER_MINUTE },
+      );
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { eq } from 'drizzle-orm';
+import { productPictureKey } from '../shops/offer-fields';
+import { products } from '../shops/tables';
+import { EMBEDDER_ID } from '../vision/describe/types';
+import { keepPicture, pictureIdOf, picturesAt, pictureUrl, shrink, type Storage } from './store';
+import { pictures } from './tables';
+
+async function copyProductPicture(
+  storage: Storage,
+  userId: string,
+  pictureId: string,
+): Promise<string | undefined> {
+  const { db, files } = storage;
+  const id = pictureIdOf(pictureId);
+  const [copy] = await db
+    .update(pictures)
+    .set({ unusedSince: null })
+    .where(picturesAt(userId, [pictureUrl(id)]))
+    .returning({ id: pictures.id });
+  if (copy) return pictureUrl(id);
+
+  const jpeg = await files.get(productPictureKey(pictureId));
+  if (!jpeg) return undefined;
+  const [product] = await db.select().from(products).where(eq(products.pictureId, pictureId)).limit(1);
+  const seen =
+    product?.embedderId === EMBEDDER_ID
+      ? { ...product.appearance, embedding: Float32Array.from(product.embedding) }
+      : undefined;
+  return keepPicture(storage, userId, { id, webp: await shrink(jpeg), seen });
+}
+
+/** Copies those of the paths that are shops' pictures, and returns the path of each copy by its original's. */
+export async function keepOfferPictures(
+  storage: Storage,
+  userId: string,
+  paths: string[],
+): Promise<Map<string, string>> {
+  const copies = new Map<string, string>();
+  for (const path of new Set(paths)) {
+    const pictureId = /^\/product-pictures\/([\da-f]{32})$/.exec(path)?.[1];
+    const copy = pictureId && (await copyProductPicture(storage, userId, pictureId));
+    if (copy) copies.set(path, copy);
+  }
+  return copies;
+}
