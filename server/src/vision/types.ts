@@ -28,19 +28,23 @@ export interface SeenItem extends FoundItem {
   appearance: Appearance;
 }
 
+/** What a user or a feed says that an item is. */
+export interface Told {
+  category?: Category;
+  type?: GarmentType;
+}
+
 /** Runs on worker threads. A person's scan goes ahead of catalogue pictures. Bad pictures throw `PhotoError`. */
 export interface Vision {
+  /** Downloads and loads the models, which other calls would otherwise do on first use. */
+  ready(): Promise<void>;
   preparePhoto(bytes: Uint8Array): Promise<PreparedPhoto>;
   /** Calls `onBoxes` as soon as the items are found, then resolves to the same items, in order, described. */
   scanPhoto(jpeg: Uint8Array, onBoxes: (items: FoundItem[]) => void): Promise<SeenItem[]>;
   /** Describes what lies in a box that the user drew; what the user said it is overrules the models. */
-  readRegion(
-    jpeg: Uint8Array,
-    box: Box,
-    told: { category?: Category; type?: GarmentType },
-  ): Promise<SeenItem>;
+  readRegion(jpeg: Uint8Array, box: Box, told: Told): Promise<SeenItem>;
   /** Describes a shop's picture in any accepted format, given what its feed says it is. */
-  readProduct(bytes: Uint8Array, told: { category?: Category; type?: GarmentType }): Promise<ProductReading>;
+  readProduct(bytes: Uint8Array, told: Told): Promise<ProductReading>;
   /** The item alone on transparency, as WebP. */
   cutOut(jpeg: Uint8Array, item: Pick<FoundItem, 'box' | 'mask'>): Promise<Uint8Array>;
   /** A phrase in the space of `Appearance.embedding`. */

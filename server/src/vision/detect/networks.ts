@@ -1,0 +1,100 @@
+import type { Box } from '@outfit/contract';
+import { InferenceSession, Tensor } from 'onnxruntime-node';
+import { assetPath } from '../../paths';
+import { openSession, sessionOptions } from '../models/session';
+import type { ModelStore } from '../models/store';
+import { resample, WHOLE, type Pixels } from '../photo/pixels';
+import { BACKBONE, gridFor, PATCH, type Grid } from './backbone';
+import { between } from './boxes';
+import { PARTS, type Part } from './parts';
+
+const LOCATOR_PATCHES = 256;
+const COLOURS_PER_PATCH = 8;
+const CELLS_PER_PATCH = 4;
+
+/** What one patch of the photo says about the person or lone garment that it lies on. */
+export interface Vote {
+  /** Its share of the photo's area. */
+  size: number;
+  cover: number;
+  worn: number;
+  /** The expected overlap of `box` with the true one. */
+  quality: number;
+  box: Box;
+}
+
+/** A close-up of one subject, labelled cell by cell. */
+export interface Parsing extends Grid {
+  frame: Box;
+  /** For each cell, row by row, the probability of each of `PARTS`. */
+  shares: Float32Array;
+  presence: Record<Part, number>;
+}
+
+export interface Networks {
+  locate(photo: Pixels): Promise<Vote[]>;
+  parse(photo: Pixels, frame: Box, patches: number): Promise<Parsing>;
+}
+
+const sigmoid = (logit: number): number => 1 / (1 + Math.exp(-logit));
+
+async function sample(
+  photo: Pixels,
+  frame: Box,
+  { columns, rows }: Grid,
+  pixelsPerPatch: number,
+): Promise<Tensor> {
+  const { data, width, height } = await resample(photo, frame, {
+    width: columns * pixelsPerPatch,
+    height: rows * pixelsPerPatch,
+  });
+  return new Tensor('uint8', data, [1, height, width, 3]);
+}
+
+export async function loadNetworks(store: ModelStore, threads: number): Promise<Networks> {
+  const backbone = await openSession(store, BACKBONE, threads);
+  const locator = await InferenceSession.create(assetPath('locator.onnx'), sessionOptions(threads));
+  const parser = await InferenceSession.create(assetPath('parser.onnx'), sessionOptions(threads));
+
+  return {
+    async locate(photo) {
+      const grid = gridFor(photo.width / photo.height, LOCATOR_PATCHES);
+      const count = grid.rows * grid.columns;
+      const { tokens } = await backbone.run({ pixels: await sample(photo, WHOLE, grid, PATCH) });
+      const { votes } = await locator.run({
+        tokens: tokens!,
+        grid: new Tensor(new Float32Array(count), [1, grid.rows, grid.columns]),
+      });
+      return Array.from({ length: count }, (_, patch) => {
+        const at = (field: number): number => votes!.data[7 * patch + field] as number;
+        return {
+          size: 1 / count,
+          cover: sigmoid(at(0)),
+          worn: sigmoid(at(1)),
+          quality: sigmoid(at(2)),
+          box: between(at(3), at(4), at(5), at(6)),
+        };
+      });
+    },
+
+    async parse(photo, frame, patches) {
+      const grid = gridFor((frame.w * photo.width) / (frame.h * photo.height), patches);
+      const [pixels, colours] = await Promise.all([
+        sample(photo, frame, grid, PATCH),
+        sample(photo, frame, grid, COLOURS_PER_PATCH),
+      ]);
+      const { tokens } = await backbone.run({ pixels });
+      const { parts, presence } = await parser.run({ tokens: tokens!, colours });
+      return {
+        frame,
+        columns: grid.columns * CELLS_PER_PATCH,
+        rows: grid.rows * CELLS_PER_PATCH,
+        shares: parts!.data as Float32Array,
+        presence: Object.fromEntries(PARTS.map((part, index) => [part, presence!.data[index]])) as Record<
+          Part,
+          number
+        >,
+      };
+    },
+  };
+}

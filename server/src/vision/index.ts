@@ -1,0 +1,68 @@
+import { availableParallelism } from 'node:os';
+import { Worker } from 'node:worker_threads';
+import { PHOTO_LIMITS } from '@outfit/contract';
+import { workerPath } from '../paths';
+import { decodePhoto, preparePhoto } from './photo/decode';
+import { Pool } from './pool';
+import { Thread } from './thread';
+import type { Vision } from './types';
+import type { WorkerSettings } from './vision.worker';
+
+export { PhotoError } from './photo/photo-error';
+export type * from './types';
+
+export interface VisionOptions {
+  /** By default MODELS_DIR, or else the user's cache folder. */
+  modelsDir?: string;
+  /** Receives download progress, one line at a time. By default it goes to standard error. */
+  onProgress?: (line: string) => void;
+  cores?: number;
+}
+
+/** The models gain little from more threads than this, so larger machines get more workers. */
+const CORES_PER_WORKER = 4;
+/** Each worker holds its own copy of the models. */
+const MOST_WORKERS = 2;
+const SCAN_SIDE = 1280;
+const PRODUCT_SIDE = 512;
+
+/** Returns at once. The models load on first use, or when `ready` is called. */
+export function openVision({
+  modelsDir,
+  onProgress = console.error,
+  cores = availableParallelism(),
+}: VisionOptions = {}): Vision {
+  const workers = Math.min(MOST_WORKERS, Math.max(1, Math.floor(cores / CORES_PER_WORKER)));
+  const workerData: WorkerSettings = {
+    modelsDir,
+    threads: Math.min(2 * CORES_PER_WORKER, Math.floor(cores / workers)),
+  };
+  const spawn = (): Worker => new Worker(workerPath('vision'), { workerData });
+  const pool = new Pool(Array.from({ length: workers }, () => new Thread(spawn, onProgress)));
+
+  return {
+    async ready() {
+      await Promise.all(Array.from({ length: workers }, () => pool.run({ task: 'ready', args: [] })));
+    },
+    preparePhoto: (bytes) => pool.urgently(() => preparePhoto(bytes)),
+    scanPhoto: (jpeg, onBoxes) =>
+      pool.urgently(async () =>
+        pool.run({ task: 'scan', args: [await decodePhoto(jpeg, SCAN_SIDE)] }, onBoxes),
+      ),
+    readRegion: (jpeg, box, told) =>
+      pool.urgently(async () =>
+        pool.run({ task: 'readRegion', args: [await decodePhoto(jpeg, SCAN_SIDE), box, told] }),
+      ),
+    readProduct: async (bytes, told) =>
+      pool.runWhenQuiet({ task: 'readProduct', args: [await decodePhoto(bytes, PRODUCT_SIDE), told] }),
+    cutOut: (jpeg, { box, mask }) =>
+      pool.urgently(async () =>
+        pool.run({
+          task: 'cutOut',
+          args: [await decodePhoto(jpeg, PHOTO_LIMITS.longestSide), { box, mask }],
+        }),
+      ),
+    embedText: (text) => pool.urgently(() => pool.run({ task: 'embedText', args: [text] })),
+    close: () => pool.close(),
+  };
+}

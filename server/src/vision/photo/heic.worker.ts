@@ -1,0 +1,33 @@
+import { parentPort, workerData } from 'node:worker_threads';
+import { PHOTO_LIMITS } from '@outfit/contract';
+import decodeHeif from 'heic-decode';
+import sharp from 'sharp';
+import type { HeicJob } from './heic';
+
+/** Labels a JPEG with a colour profile. sharp can convert pixels to a profile, but cannot just attach one. */
+function withProfile(jpeg: Buffer, icc: Uint8Array): Buffer {
+  const content = Buffer.concat([Buffer.from('ICC_PROFILE\0\x01\x01'), icc]);
+  const length = content.length + 2;
+  if (length > 0xffff) return jpeg;
+  return Buffer.concat([
+    jpeg.subarray(0, 2),
+    Buffer.of(0xff, 0xe2, length >> 8, length & 0xff),
+    content,
+    jpeg.subarray(2),
+  ]);
+}
+
+async function convert({ bytes, longestSide, icc }: HeicJob): Promise<Buffer | null> {
+  const [image] = await decodeHeif.all({ buffer: bytes });
+  // Only the primary picture's size has been checked, and a file may hold several.
+  if (!image || image.width * image.height > PHOTO_LIMITS.pixels) return null;
+  const { data, width, height } = await image.decode();
+  const jpeg = await sharp(data, { raw: { width, height, channels: 4 } })
+    .flatten({ background: 'white' })
+    .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: 98, chromaSubsampling: '4:4:4', optimiseCoding: false })
+    .toBuffer();
+  return icc ? withProfile(jpeg, icc) : jpeg;
+}
+
+parentPort!.postMessage(await convert(workerData as HeicJob).catch(() => null));

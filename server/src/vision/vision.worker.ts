@@ -1,0 +1,54 @@
+import { parentPort, workerData } from 'node:worker_threads';
+import { CATEGORY_OF_TYPE, type Box } from '@outfit/contract';
+import { loadDescriber } from './describe';
+import type { ProductReading } from './describe/types';
+import { findItems, type Detector } from './detect';
+import { readDrawnBox } from './detect/drawn-box';
+import { loadNetworks } from './detect/networks';
+import { modelStore } from './models/store';
+import { cutOut } from './photo/cut-out';
+import type { Pixels } from './photo/pixels';
+import type { Reply, Request } from './thread';
+import type { FoundItem, SeenItem, Told } from './types';
+
+export interface WorkerSettings {
+  modelsDir: string | undefined;
+  threads: number;
+}
+
+const reply = (message: Reply): void => parentPort!.postMessage(message);
+
+const { modelsDir, threads } = workerData as WorkerSettings;
+const store = modelStore({ dir: modelsDir, report: (line) => reply({ kind: 'progress', line }) });
+const networks = await loadNetworks(store, threads);
+const describer = await loadDescriber(store, threads);
+const detector: Detector = { ...networks, classify: (photo, box) => describer.classify(photo, box) };
+
+const tasks = {
+  async ready(): Promise<void> {},
+
+  async scan(photo: Pixels): Promise<SeenItem[]> {
+    const items = await findItems(detector, photo);
+    reply({ kind: 'boxes', items });
+    const appearances = await describer.describeItems(photo, items);
+    return items.map((item, index) => ({ ...item, appearance: appearances[index]! }));
+  },
+
+  async readRegion(photo: Pixels, box: Box, { category, type }: Told): Promise<SeenItem> {
+    const item = await readDrawnBox(detector, photo, box, type ? CATEGORY_OF_TYPE[type] : category);
+    const [appearance] = await describer.describeItems(photo, [{ ...item, type }]);
+    return { ...item, appearance: appearance! };
+  },
+
+  readProduct: (picture: Pixels, told: Told): Promise<ProductReading> => describer.readProduct(picture, told),
+  cutOut: (photo: Pixels, item: Pick<FoundItem, 'box' | 'mask'>): Promise<Uint8Array> => cutOut(photo, item),
+  embedText: (text: string): Promise<Float32Array> => describer.embedText(text),
+};
+export type Tasks = typeof tasks;
+
+parentPort!.on('message', ({ task, args }: Request) => {
+  (tasks[task] as (...values: unknown[]) => Promise<unknown>)(...args).then(
+    (value) => reply({ kind: 'done', value }),
+    (error: unknown) => reply({ kind: 'failed', error }),
+  );
+});
