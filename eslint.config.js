@@ -27,6 +27,7 @@ const forbidImports = (files, regex, message) => ({
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.venv/', '.cache/', 'app/ios/', 'app/android/']),
   { files: ['app/**/*.{js,ts,tsx}'], extends: [expo] },
+  { files: ['app/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['app/**/*.{js,ts,tsx}'],
     // The type checker already resolves imports, and these rules would parse every dependency again.

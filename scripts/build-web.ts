@@ -3,6 +3,7 @@ import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { subsetIcons } from './subset-icons';
 
 const SOURCES = ['app', 'contract'];
 const COMPRESSIBLE = /\.(js|css|html|json|ttf|svg|webmanifest)$/;
@@ -13,7 +14,7 @@ async function lastChange(path: string): Promise<number> {
   const entry = await stat(path);
   if (!entry.isDirectory()) return entry.mtimeMs;
   const names = (await readdir(path)).filter(
-    (name) => !/^(node_modules|dist|ios|android|\..*|.*\.tsbuildinfo)$/.test(name),
+    (name) => !/^(node_modules|dist|generated|ios|android|\..*|.*\.tsbuildinfo)$/.test(name),
   );
   return Math.max(0, ...(await Promise.all(names.map((name) => lastChange(join(path, name))))));
 }
@@ -32,10 +33,12 @@ const changedAt = Math.max(...(await Promise.all([...SOURCES, 'package-lock.json
 
 if (builtAt < changedAt) {
   console.error('Building the web app…');
+  const ICON_SUBSET = resolve('app/generated');
+  await subsetIcons(ICON_SUBSET);
   execSync(`npx expo export --platform web --output-dir ${JSON.stringify(output)}`, {
     cwd: 'app',
     stdio: ['ignore', 'ignore', 2],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ICON_SUBSET, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
   const files = (await readdir(output, { recursive: true })).filter(
     (file) => COMPRESSIBLE.test(file) && file !== 'index.html',
