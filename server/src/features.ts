@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts';
+import { backupFeature } from './backup';
 import type { Feature } from './feature';
 import { picturesFeature } from './pictures';
 import type { Platform } from './platform';
@@ -17,5 +18,6 @@ export async function composeFeatures(platform: Platform): Promise<Feature[]> {
   add(accountsFeature(platform, { exportAccount }));
   add(syncFeature(platform));
   add(picturesFeature(platform));
+  add(backupFeature(platform));
   return features;
 }

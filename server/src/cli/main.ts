@@ -1,5 +1,7 @@
 #!/usr/bin/env node
 import { Command, InvalidArgumentError } from 'commander';
+import { addBackupCommands } from '../backup/command';
+import { addScanCommand } from '../scans/command';
 import type { RunTask } from '../task';
 import { holdUnlessTaken, type Invocation, runTask } from './hold';
 import { serve, type ServeOptions, work } from './serve';
@@ -45,7 +47,8 @@ program
       terminal.progress(`"${holder}" already runs this folder's jobs. More workers need DATABASE_URL.`);
   });
 
-// Each feature's commands: addXCommands(program, run)
+addScanCommand(program, run);
+addBackupCommands(program, run);
 
 try {
   await program.parseAsync();

@@ -1,9 +1,12 @@
+import { finished } from 'node:stream';
 import type { Route, RouteRequest } from '@outfit/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { ApiError } from './api-error';
 import { bearerOf } from './bearer';
-import { readUpload } from './upload';
+import { JSON_LIMITS } from './json-body';
+import { type Turn, Turns } from './turns';
+import { readUpload, UPLOAD_LIMITS } from './upload';
 
 export interface Picture {
   bytes: Uint8Array;
@@ -15,6 +18,8 @@ export type Call<R extends Route> = RouteRequest<R> &
   (R extends { upload: z.ZodObject } ? { image: Buffer } : unknown) & {
     request: FastifyRequest;
     reply: FastifyReply;
+    /** For a long poll: gives up the caller's turn, and aborts after `ms`, on a hang-up or at shutdown. */
+    wait(ms: number): AbortSignal;
   };
 
 type Answer<R extends Route> = R['response'] extends z.ZodType
@@ -46,16 +51,21 @@ export type Authenticate = (accessToken: string) => Promise<string | undefined>;
 declare module 'fastify' {
   interface FastifyRequest {
     userId: string;
+    /** Set until the handler takes charge of it. */
+    turn: Turn | undefined;
   }
   interface FastifyContextConfig {
     contract?: Route;
   }
 }
 
-const WRITES_PER_MINUTE = 3000;
+const WRITES_PER_MINUTE = 6000;
 
 export function createApi(fastify: FastifyInstance, authenticate: Authenticate): Api {
-  fastify.decorateRequest('userId', '');
+  const turns = new Turns();
+  const waits = new Set<() => void>();
+  fastify.decorateRequest('userId', '').decorateRequest('turn');
+  fastify.addHook('preClose', async () => waits.forEach((stop) => stop()));
 
   async function requireUser(request: FastifyRequest): Promise<void> {
     const token = bearerOf(request);
@@ -64,9 +74,30 @@ export function createApi(fastify: FastifyInstance, authenticate: Authenticate):
     request.userId = userId;
   }
 
+  async function takeTurn(request: FastifyRequest, reply: FastifyReply, mostBytes: number): Promise<void> {
+    const bytes = Math.min(mostBytes, Number(request.headers['content-length'] ?? mostBytes));
+    request.turn = await turns.take(request.userId || request.ip, bytes);
+    finished(reply.raw, () => request.turn?.end());
+  }
+
+  function startWait(reply: FastifyReply, ms: number): AbortSignal {
+    const waiting = new AbortController();
+    const stop = (): void => waiting.abort();
+    const timer = setTimeout(stop, ms);
+    waits.add(stop);
+    finished(reply.raw, () => {
+      stop();
+      clearTimeout(timer);
+      waits.delete(stop);
+    });
+    return waiting.signal;
+  }
+
   const route: Api['route'] = (contract, handler, options = {}) => {
     const { method, path, params, query, body, upload, response } = contract;
-    const { perMinute = method === 'GET' ? undefined : WRITES_PER_MINUTE, maxBytes } = options;
+    const { perMinute = method === 'GET' ? undefined : WRITES_PER_MINUTE, maxBytes = JSON_LIMITS.bytes } =
+      options;
+    const mostBytes = upload ? UPLOAD_LIMITS.fileSize : body ? maxBytes : 0;
     fastify.route({
       method,
       url: path,
@@ -79,28 +110,47 @@ export function createApi(fastify: FastifyInstance, authenticate: Authenticate):
         ...(typeof response === 'object' && { response: { 200: response } }),
       },
       onRequest: contract.public ? [] : [requireUser],
+      preParsing: (request, reply) => takeTurn(request, reply, mostBytes),
       async handler(request, reply) {
-        const { params, query, body, userId } = request;
-        const call = {
-          params,
-          query,
-          body,
-          userId,
-          request,
-          reply,
-          ...(upload && (await readUpload(request, upload))),
+        // The turn now lasts as long as the work, even if the caller hangs up.
+        const { params, query, body, userId, turn } = request;
+        request.turn = undefined;
+        const wait = (ms: number): AbortSignal => {
+          turn?.pass();
+          return startWait(reply, ms);
         };
-        reply.header('cache-control', 'no-store');
-        const answer = await handler(call as unknown as Call<typeof contract>);
-        if (reply.sent) return reply;
-        if (!response) return reply.code(204).send();
-        if (response !== 'picture') return answer;
-        const { bytes, type } = answer as Picture;
-        if (contract.public) reply.header('cache-control', 'public, max-age=31536000, immutable');
-        return reply.type(type).send(bytes);
+        try {
+          const call = {
+            params,
+            query,
+            body,
+            userId,
+            request,
+            reply,
+            wait,
+            ...(upload && (await readUpload(request, upload))),
+          };
+          reply.header('cache-control', 'no-store');
+          return sendAnswer(contract, reply, await handler(call as unknown as Call<typeof contract>));
+        } finally {
+          turn?.end();
+        }
       },
     });
   };
 
   return { route, fastify };
+}
+
+function sendAnswer(
+  { response, public: isPublic }: Route,
+  reply: FastifyReply,
+  answer: unknown,
+): FastifyReply {
+  if (reply.sent || response === 'zip') return reply;
+  if (!response) return reply.code(204).send();
+  if (response !== 'picture') return reply.send(answer);
+  const { bytes, type } = answer as Picture;
+  if (isPublic) reply.header('cache-control', 'public, max-age=31536000, immutable');
+  return reply.type(type).send(bytes);
 }

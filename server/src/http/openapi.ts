@@ -10,6 +10,8 @@ function successOf({ response }: Route): object {
   if (!response) return { 204: z.null().describe('Done') };
   if (response === 'picture')
     return { 200: { description: 'The picture', content: { 'image/*': { schema: bytes } } } };
+  if (response === 'zip')
+    return { 200: { description: 'The archive', content: { 'application/zip': { schema: bytes } } } };
   return { 200: response };
 }
 

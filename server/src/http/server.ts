@@ -8,6 +8,8 @@ import type { Service } from '../service';
 import { createApi } from './api';
 import { ApiError, toApiError } from './api-error';
 import { serveHealth } from './health';
+import { parseJsonBodies } from './json-body';
+import { observeRequests } from './metrics';
 import { serveOpenApi } from './openapi';
 import { UPLOAD_LIMITS } from './upload';
 import { serveWebApp } from './web-app';
@@ -50,6 +52,8 @@ export async function createHttpServer({ platform, features, isReady }: Service)
   fastify.setValidatorCompiler(validatorCompiler);
   fastify.setSerializerCompiler(serializerCompiler);
   fastify.setErrorHandler(sendError);
+  parseJsonBodies(fastify);
+  observeRequests(fastify, platform);
   fastify.setNotFoundHandler((request, reply) => sendError(new ApiError('not_found'), request, reply));
 
   await fastify.register(helmet, {

@@ -58,9 +58,9 @@ export async function openJobs(
   const loops: Promise<void>[] = [];
   let registered: JobHandler[] = [];
 
-  async function runOne(handler: JobHandler, job: PgBoss.Job<object>): Promise<void> {
+  async function runOne(handler: JobHandler, job: PgBoss.JobWithMetadata<object>): Promise<void> {
     try {
-      await handler.run(job.data, stopping.signal);
+      await handler.run(job.data, stopping.signal, job.retryCount >= job.retryLimit);
       await boss.deleteJob(handler.name, job.id);
     } catch (error) {
       onError(error, handler.name);
@@ -69,8 +69,8 @@ export async function openJobs(
   }
 
   async function workOn(handler: JobHandler): Promise<void> {
-    const next = async (): Promise<PgBoss.Job<object> | undefined> =>
-      (await boss.fetch<object>(handler.name))[0];
+    const next = async (): Promise<PgBoss.JobWithMetadata<object> | undefined> =>
+      (await boss.fetch<object>(handler.name, { includeMetadata: true }))[0];
     for (;;) {
       const job = await signals.waitFor(topicOf(handler.name), next, {
         everyMs: POLL_MS,

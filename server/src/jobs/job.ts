@@ -12,12 +12,12 @@ export interface JobOptions {
 /** A kind of job. A job runs at least once, so its handler must bear being repeated. */
 export interface Job<Data extends object> extends JobOptions {
   name: string;
-  handle(run: (data: Data, stopping: AbortSignal) => Promise<void>): JobHandler;
+  handle(run: (data: Data, stopping: AbortSignal, isLastTry: boolean) => Promise<void>): JobHandler;
 }
 
 export interface JobHandler extends JobOptions {
   name: string;
-  run(data: object, stopping: AbortSignal): Promise<void>;
+  run(data: object, stopping: AbortSignal, isLastTry: boolean): Promise<void>;
 }
 
 export function defineJob<Data extends object = object>(name: string, options: JobOptions = {}): Job<Data> {

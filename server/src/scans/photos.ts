@@ -1,0 +1,66 @@
+import { createHash } from 'node:crypto';
+import sharp from 'sharp';
+import { type FileStore, userKey } from '../files';
+import type { Picture } from '../http/api';
+import { ApiError } from '../http/api-error';
+import type { Platform } from '../platform';
+import { preparePhoto } from '../vision/photo/decode';
+import { regionOf } from '../vision/photo/pixels';
+import { findItem, type StoredItem } from './items';
+import { requireScan, type ScanKey } from './rows';
+
+const THUMBNAIL_SIDE = 400;
+const CROP_SIDE = 640;
+
+type StoredPhoto = ScanKey & { imageHash: string };
+
+export const hashOf = (jpeg: Uint8Array): string => createHash('sha256').update(jpeg).digest('hex');
+
+export const scanFolder = ({ userId, id }: ScanKey): string => userKey(userId, 'scans', id);
+
+/** Named by its content, so that of two uploads racing for one id the loser cannot replace the winner's photo. */
+export const photoKey = (scan: StoredPhoto): string => `${scanFolder(scan)}/${scan.imageHash}.jpg`;
+
+export async function readPhoto(files: FileStore, scan: StoredPhoto): Promise<Buffer> {
+  const jpeg = await files.get(photoKey(scan));
+  if (!jpeg) throw new ApiError('not_found');
+  return jpeg;
+}
+
+export async function scanPicture(
+  { db, files }: Platform,
+  key: ScanKey,
+  size: 'full' | 'thumbnail',
+): Promise<Picture> {
+  const jpeg = await readPhoto(files, await requireScan(db, key));
+  return {
+    type: 'image/jpeg',
+    bytes: size === 'full' ? jpeg : (await preparePhoto(jpeg, THUMBNAIL_SIDE)).jpeg,
+  };
+}
+
+export async function itemInPhoto(
+  { db, files }: Platform,
+  userId: string,
+  scanId: string,
+  itemId: string,
+): Promise<{ jpeg: Buffer; item: StoredItem }> {
+  const item = await findItem(db, userId, scanId, itemId);
+  return { item, jpeg: await readPhoto(files, await requireScan(db, { userId, id: scanId })) };
+}
+
+export async function itemPicture(
+  platform: Platform,
+  userId: string,
+  scanId: string,
+  itemId: string,
+  style: 'cutout' | 'crop',
+): Promise<Picture> {
+  const { jpeg, item } = await itemInPhoto(platform, userId, scanId, itemId);
+  if (style === 'cutout') return { type: 'image/webp', bytes: await platform.vision.cutOut(jpeg, item) };
+  const photo = sharp(jpeg);
+  const crop = photo
+    .extract(regionOf(item.box, await photo.metadata()))
+    .resize(CROP_SIDE, CROP_SIDE, { fit: 'inside', withoutEnlargement: true });
+  return { type: 'image/jpeg', bytes: await crop.jpeg({ quality: 85 }).toBuffer() };
+}
