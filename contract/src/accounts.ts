@@ -10,6 +10,15 @@ export type BodyType = z.infer<typeof BodyType>;
 export const SkinTone = z.enum(['fair', 'light', 'medium', 'tan', 'brown', 'deep']);
 export type SkinTone = z.infer<typeof SkinTone>;
 
+export const SKIN_SWATCHES: Record<SkinTone, string> = {
+  fair: '#F7E1D2',
+  light: '#EDC7A7',
+  medium: '#D6A57C',
+  tan: '#B47C52',
+  brown: '#855433',
+  deep: '#4E2F20',
+};
+
 export const Undertone = z.enum(['warm', 'cool', 'neutral']);
 export type Undertone = z.infer<typeof Undertone>;
 

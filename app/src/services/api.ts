@@ -6,6 +6,7 @@ import {
   type Route,
   type RouteInput,
   type RouteResponse,
+  type Session,
 } from '@outfit/contract';
 import { isAxiosError, create, type AxiosRequestConfig } from 'axios';
 import { serverAddress } from './serverAddress';
@@ -52,6 +53,8 @@ async function send<T>(config: AxiosRequestConfig, accessToken?: string): Promis
 
 const isUnauthorized = (error: unknown): boolean => error instanceof RequestError && error.status === 401;
 
+const REFRESH_TIMEOUT_MS = 15_000;
+
 let renewal: Promise<void> | undefined;
 
 async function exchangeRefreshToken(refusedToken: string): Promise<void> {
@@ -59,12 +62,14 @@ async function exchangeRefreshToken(refusedToken: string): Promise<void> {
   await restoreSession();
   const session = currentSession();
   if (session?.accessToken !== refusedToken) return;
-  const renewed = await call(refreshSession, { body: { refreshToken: session.refreshToken } }).catch(
-    (error: unknown) => {
-      if (isUnauthorized(error)) return null;
-      throw error;
-    },
-  );
+  const exchange = (): Promise<Session> =>
+    call(refreshSession, { body: { refreshToken: session.refreshToken } }, { timeout: REFRESH_TIMEOUT_MS });
+  const renewed = await exchange()
+    // The answer may have been lost with the token already spent, which the server forgives only briefly.
+    .catch((error: unknown) =>
+      error instanceof RequestError && !error.status ? exchange() : Promise.reject(error),
+    )
+    .catch((error: unknown) => (isUnauthorized(error) ? null : Promise.reject(error)));
   if (currentSession()?.refreshToken === session.refreshToken) await setSession(renewed);
 }
 
@@ -75,17 +80,21 @@ function renewSession(refusedToken: string): Promise<void> {
 
 /** A request as the signed-in user. After a 401 it renews the tokens once, or signs out if that is refused. */
 export async function request<T>(config: AxiosRequestConfig): Promise<T> {
-  const session = currentSession();
-  if (!session) throw new RequestError('unauthorized', 401);
-  try {
-    return await send<T>(config, session.accessToken);
-  } catch (error) {
+  const userId = currentSession()?.userId;
+  // Checked at each step, so that nothing is sent for, or delivered to, an account that has left the device.
+  const ownToken = (): string => {
+    const session = currentSession();
+    if (!session || session.userId !== userId) throw new RequestError('unauthorized', 401);
+    return session.accessToken;
+  };
+  const accessToken = ownToken();
+  const answer = await send<T>(config, accessToken).catch(async (error: unknown) => {
     if (!isUnauthorized(error)) throw error;
-    await renewSession(session.accessToken);
-    const renewed = currentSession();
-    if (renewed?.userId !== session.userId) throw error;
-    return send<T>(config, renewed.accessToken);
-  }
+    await renewSession(accessToken);
+    return send<T>(config, ownToken());
+  });
+  ownToken();
+  return answer;
 }
 
 /** A browser's Blob, or a file on a phone. */

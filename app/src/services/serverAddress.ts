@@ -1,17 +1,22 @@
 import { Platform } from 'react-native';
-import { storage } from './storage';
+import { createSignal, useSignal } from '../utils/signal';
+import { readSecret, writeSecret } from './secrets';
 
-const KEY = 'device/serverAddress';
-let address = Platform.OS === 'web' ? location.origin : (process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+// Kept beside the tokens. On iOS those outlive a reinstall, and must never be sent to another server.
+const KEY = 'serverAddress';
+const address = createSignal(
+  Platform.OS === 'web' ? location.origin : (process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
+);
 
 /** Empty until a phone has been pointed at a server. */
-export const serverAddress = (): string => address;
+export const serverAddress = address.get;
+export const useServerAddress = (): string => useSignal(address);
 
 export async function restoreServerAddress(): Promise<void> {
-  address = (await storage.read<string>(KEY)) ?? address;
+  address.set((await readSecret(KEY)) ?? address.get());
 }
 
 export async function setServerAddress(next: string): Promise<void> {
-  await storage.write({ [KEY]: next });
-  address = next;
+  await writeSecret(KEY, next);
+  address.set(next);
 }

@@ -2,6 +2,7 @@ import { showLanguage } from '../i18n';
 import type { AppStore } from '../store';
 import { accountClosed, accountOpened } from '../store/deviceSlice';
 import { keepRecordsInStep } from '../store/records/service';
+import { claimDevice } from './account/deviceData';
 import { keepPreferencesInStep } from './account/preferences';
 import { watchNetwork } from './network';
 import { restoreServerAddress } from './serverAddress';
@@ -25,6 +26,7 @@ export async function startApp(store: AppStore): Promise<Stop> {
     stopServices();
     store.dispatch(accountClosed());
     if (!userId) return;
+    await claimDevice(userId);
     stops = await Promise.all(ACCOUNT_SERVICES.map((start) => start(store, userId)));
     store.dispatch(accountOpened(userId));
   }

@@ -1,17 +1,31 @@
 import common from './common.json';
 import errors from './errors.json';
 import garments from './garments.json';
+import notifications from './notifications.json';
 import offers from './offers.json';
+import profile from './profile.json';
+import reasons from './reasons.json';
 import results from './results.json';
 import scan from './scan.json';
+import settings from './settings.json';
+import signIn from './signIn.json';
 import tabs from './tabs.json';
+import trends from './trends.json';
+import weather from './weather.json';
 
 export default {
   common,
   errors,
   garments,
+  notifications,
   offers,
+  profile,
+  reasons,
   results,
   scan,
+  settings,
+  signIn,
   tabs,
+  trends,
+  weather,
 };

@@ -6,7 +6,8 @@ import { hashOf } from './secrets';
 import { emailCodes } from './tables';
 import { DAY, fromNow, MINUTE } from './time';
 
-export const CODE_MINUTES = 10;
+/** The e-mail states this too. */
+const CODE_MINUTES = 10;
 const GUESSES_PER_CODE = 5;
 /** Together with the guesses, a stranger gets 75 tries in a million a day. */
 const SEND_LIMITS = [

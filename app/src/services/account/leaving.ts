@@ -1,0 +1,50 @@
+import { deleteAccount, endSession } from '@outfit/contract';
+import { i18n, showLanguage } from '../../i18n';
+import type { AppStore, RootState } from '../../store';
+import { selectUnsentPreferences } from '../../store/accountSlice';
+import { selectUnsentCount } from '../../store/records/selectors';
+import { call } from '../api';
+import { confirm } from '../prompts';
+import { currentSession, setSession } from '../session';
+import { forgetDeviceData } from './deviceData';
+
+const hasUnsentWork = (state: RootState): boolean =>
+  selectUnsentCount(state) > 0 || Object.keys(selectUnsentPreferences(state)).length > 0;
+
+async function clearDevice(): Promise<void> {
+  await setSession(null);
+  await forgetDeviceData();
+  await showLanguage();
+}
+
+/** Asks first, and tells whether the user went ahead. */
+export async function signOut(store: AppStore): Promise<boolean> {
+  const losing = hasUnsentWork(store.getState());
+  const agreed = await confirm({
+    title: i18n.t('settings.signOut'),
+    message: i18n.t(losing ? 'settings.signOutLoses' : 'settings.signOutClears'),
+    confirmLabel: i18n.t('settings.signOut'),
+    destructive: losing,
+  });
+  if (!agreed) return false;
+  const refreshToken = currentSession()?.refreshToken;
+  // Offline the server is not told, but no copy of the tokens is left to use.
+  const told =
+    refreshToken && call(endSession, { body: { refreshToken } }, { timeout: 5000 }).catch(() => undefined);
+  await clearDevice();
+  await told;
+  return true;
+}
+
+/** Asks first. The device is cleared only once the server has deleted the account. */
+export async function closeAccount(): Promise<void> {
+  const agreed = await confirm({
+    title: i18n.t('settings.deleteAccount'),
+    message: i18n.t('settings.deleteWarning'),
+    confirmLabel: i18n.t('common.delete'),
+    destructive: true,
+  });
+  if (!agreed) return;
+  await call(deleteAccount, {});
+  await clearDevice();
+}
