@@ -46,6 +46,27 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "devices" (
+	"token" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"platform" text NOT NULL,
+	"language" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"user_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"id" uuid NOT NULL,
+	"news" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "notices_user_id_category_pk" PRIMARY KEY("user_id","category")
+);
+--> statement-breakpoint
+CREATE TABLE "notification_prefs" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"prefs" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "pictures" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -165,6 +186,9 @@ ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_prefs" ADD CONSTRAINT "notification_prefs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pictures" ADD CONSTRAINT "pictures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scan_items" ADD CONSTRAINT "scan_items_user_id_scan_id_scans_user_id_id_fk" FOREIGN KEY ("user_id","scan_id") REFERENCES "public"."scans"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -176,6 +200,7 @@ CREATE INDEX "email_codes_email" ON "email_codes" USING btree ("email");--> stat
 CREATE INDEX "identities_user" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tokens_session" ON "tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "devices_session" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "scan_items_by_scan" ON "scan_items" USING btree ("user_id","scan_id");--> statement-breakpoint
 CREATE INDEX "scan_items_by_age" ON "scan_items" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "scans_by_age" ON "scans" USING btree ("user_id","created_at","id");--> statement-breakpoint
