@@ -45,7 +45,7 @@ export const listTrends = route({
 export const listTrendOffers = route({
   method: 'GET',
   path: '/trends/:trend/offers',
-  summary: "A trend's products, newest first",
+  summary: "A trend's newest products, in the order of offers",
   params: z.object({ trend: TrendId }),
   response: z.object({ offers: z.array(Offer) }),
 });

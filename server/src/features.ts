@@ -1,9 +1,11 @@
 import { accountsFeature } from './accounts';
 import { backupFeature } from './backup';
 import type { Feature } from './feature';
+import { notificationsFeature } from './notifications';
 import { picturesFeature } from './pictures';
 import type { Platform } from './platform';
 import { syncFeature } from './sync';
+import { trendsFeature } from './trends';
 
 /** The one place where features are made and handed what they need of each other. */
 export async function composeFeatures(platform: Platform): Promise<Feature[]> {
@@ -16,6 +18,8 @@ export async function composeFeatures(platform: Platform): Promise<Feature[]> {
     Object.assign({}, ...(await Promise.all(features.map((feature) => feature.exportAccount?.(userId)))));
 
   add(accountsFeature(platform, { exportAccount }));
+  const { notify } = add(notificationsFeature(platform));
+  add(trendsFeature(platform, { notify }));
   add(syncFeature(platform));
   add(picturesFeature(platform));
   add(backupFeature(platform));

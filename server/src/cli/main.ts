@@ -3,6 +3,7 @@ import { Command, InvalidArgumentError } from 'commander';
 import { addBackupCommands } from '../backup/command';
 import { addScanCommand } from '../scans/command';
 import type { RunTask } from '../task';
+import { addTrendCommands } from '../trends';
 import { holdUnlessTaken, type Invocation, runTask } from './hold';
 import { serve, type ServeOptions, work } from './serve';
 import { messageOf, openTerminal } from './terminal';
@@ -48,6 +49,7 @@ program
   });
 
 addScanCommand(program, run);
+addTrendCommands(program, run);
 addBackupCommands(program, run);
 
 try {
