@@ -2,14 +2,15 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConnectLinks } from '../components/account/useConnectLinks';
 import { useRightToLeft } from '../i18n';
+import { HomeScreen } from '../screens/HomeScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { selectUserId } from '../store/deviceSlice';
 import { useAppSelector } from '../store/hooks';
 import { useColors } from '../styles/theme';
 import { accountScreens } from './accountRoutes';
 import { chatScreens } from './chatRoutes';
-import { HomeTabs } from './HomeTabs';
 import { navigationRef } from './navigationRef';
 import { plannerScreens } from './plannerRoutes';
 import { scanScreens } from './scanRoutes';
@@ -18,7 +19,7 @@ import type { RootParams } from './types';
 const Stack = createNativeStackNavigator<RootParams>();
 
 const SIGNED_IN_SCREENS = Object.entries({
-  Home: HomeTabs,
+  Home: HomeScreen,
   ...scanScreens,
   ...plannerScreens,
   ...chatScreens,
@@ -29,6 +30,7 @@ export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const userId = useAppSelector(selectUserId);
+  useConnectLinks();
   const theme = {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background: colors.screen, card: colors.screen, text: colors.text },

@@ -13,7 +13,6 @@ export type RootParams = ScanParams &
   ChatParams &
   AccountParams & {
     SignIn: undefined;
-    Onboarding: undefined;
     Home: NavigatorScreenParams<TabParams> | undefined;
   };
 

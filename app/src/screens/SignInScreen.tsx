@@ -9,6 +9,7 @@ import { SignInOptions } from '../components/account/SignInOptions';
 import { WelcomePicture } from '../components/account/WelcomePicture';
 import { Screen } from '../components/common/Screen';
 import { Text } from '../components/common/Text';
+import { KeptShareNotice } from '../components/scan/KeptShareNotice';
 import { currentLanguage } from '../i18n';
 import { call } from '../services/api';
 import { useServerAddress } from '../services/serverAddress';
@@ -52,6 +53,7 @@ export function SignInScreen(): ReactElement {
             {t('signIn.intro')}
           </Text>
         </View>
+        <KeptShareNotice />
         {address ? (
           <>
             <SignInOptions key={address} initialEmail={email} onEmail={sendCode} />

@@ -2,9 +2,11 @@ import { showLanguage } from '../i18n';
 import type { AppStore } from '../store';
 import { accountClosed, accountOpened } from '../store/deviceSlice';
 import { keepRecordsInStep } from '../store/records/service';
+import { keepScansMoving } from '../store/scans/service';
 import { claimDevice } from './account/deviceData';
 import { keepPreferencesInStep } from './account/preferences';
 import { watchNetwork } from './network';
+import { keepNotificationsInStep } from './notifications';
 import { restoreServerAddress } from './serverAddress';
 import { currentSession, onSessionChange, restoreSession } from './session';
 
@@ -13,7 +15,13 @@ export type Stop = () => void;
 /** Loads an account's stored data into the store, without waiting for the network, then keeps it in step until stopped. */
 export type AccountService = (store: AppStore, userId: string) => Stop | Promise<Stop>;
 
-const ACCOUNT_SERVICES: AccountService[] = [watchNetwork, keepRecordsInStep, keepPreferencesInStep];
+const ACCOUNT_SERVICES: AccountService[] = [
+  watchNetwork,
+  keepScansMoving,
+  keepRecordsInStep,
+  keepPreferencesInStep,
+  keepNotificationsInStep,
+];
 
 /** Restores what the device remembers, and runs the account services for whoever is signed in. */
 export async function startApp(store: AppStore): Promise<Stop> {

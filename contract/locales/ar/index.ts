@@ -5,6 +5,7 @@ import notifications from './notifications.json';
 import offers from './offers.json';
 import profile from './profile.json';
 import reasons from './reasons.json';
+import refine from './refine.json';
 import results from './results.json';
 import scan from './scan.json';
 import settings from './settings.json';
@@ -21,6 +22,7 @@ export default {
   offers,
   profile,
   reasons,
+  refine,
   results,
   scan,
   settings,

@@ -1,3 +1,4 @@
+import { dropPhotosUnder } from '../photos';
 import { forgetPictures } from '../pictures';
 import { storage } from '../storage';
 import { accountPrefix } from '../storageTypes';
@@ -7,7 +8,8 @@ const HOLDER = 'device/holder';
 
 export async function forgetDeviceData(): Promise<void> {
   const holder = await storage.read<string>(HOLDER);
-  if (holder) await storage.clear(accountPrefix(holder));
+  if (holder)
+    await Promise.all([storage.clear(accountPrefix(holder)), dropPhotosUnder(accountPrefix(holder))]);
   await forgetPictures();
   await storage.remove([HOLDER]);
 }

@@ -3,13 +3,15 @@ import { i18n, showLanguage } from '../../i18n';
 import type { AppStore, RootState } from '../../store';
 import { selectUnsentPreferences } from '../../store/accountSlice';
 import { selectUnsentCount } from '../../store/records/selectors';
+import { selectUnsentScanCount } from '../../store/scans/slice';
 import { call } from '../api';
 import { confirm } from '../prompts';
 import { currentSession, setSession } from '../session';
 import { forgetDeviceData } from './deviceData';
 
 const hasUnsentWork = (state: RootState): boolean =>
-  selectUnsentCount(state) > 0 || Object.keys(selectUnsentPreferences(state)).length > 0;
+  selectUnsentCount(state) + selectUnsentScanCount(state) > 0 ||
+  Object.keys(selectUnsentPreferences(state)).length > 0;
 
 async function clearDevice(): Promise<void> {
   await setSession(null);

@@ -1,0 +1,50 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/common/Button';
+import { Screen } from '../components/common/Screen';
+import { CityField } from '../components/profile/CityField';
+import { AvoidedColors, SkinFields } from '../components/profile/ColorFields';
+import { FitFields } from '../components/profile/FitFields';
+import { StyleFields } from '../components/profile/StyleFields';
+import { useProfileForm } from '../components/profile/useProfileForm';
+import type { ScreenProps } from '../navigation/types';
+import { confirm, showToast } from '../services/prompts';
+
+export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElement {
+  const { t } = useTranslation();
+  const { fields, edited, validate, save } = useProfileForm();
+  const saved = useRef(false);
+
+  usePreventRemove(edited, async ({ data }) => {
+    const question = {
+      title: t('common.discardChanges'),
+      confirmLabel: t('common.discard'),
+      destructive: true,
+    };
+    if (saved.current || (await confirm(question))) navigation.dispatch(data.action);
+  });
+
+  async function saveAndLeave(): Promise<void> {
+    // The field at fault may be scrolled out of sight.
+    if (!(await validate())) return showToast(t('profile.check'));
+    save();
+    saved.current = true;
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      scroll
+      back
+      title={t('profile.title')}
+      footer={<Button label={t('common.save')} onPress={() => void saveAndLeave()} />}
+    >
+      <CityField {...fields} />
+      <FitFields {...fields} />
+      <StyleFields {...fields} />
+      <SkinFields {...fields} />
+      <AvoidedColors {...fields} />
+    </Screen>
+  );
+}
