@@ -144,7 +144,7 @@ CREATE TABLE "products" (
 	"picture_id" text NOT NULL,
 	"picture_version" text NOT NULL,
 	"picture_signature" text NOT NULL,
-	"embedding" vector(768) NOT NULL,
+	"embedding" halfvec(256) NOT NULL,
 	"embedder_id" text NOT NULL,
 	"appearance" jsonb NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
@@ -208,4 +208,12 @@ CREATE INDEX "scans_in_progress" ON "scans" USING btree ("started_at") WHERE "sc
 CREATE INDEX "products_shop" ON "products" USING btree ("shop_id","id");--> statement-breakpoint
 CREATE INDEX "products_picture" ON "products" USING btree ("picture_id");--> statement-breakpoint
 CREATE INDEX "products_identity" ON "products" USING gin ("identity_keys");--> statement-breakpoint
+CREATE INDEX "products_kind" ON "products" USING btree ("category","type");--> statement-breakpoint
+CREATE INDEX "products_nearest_top" ON "products" USING hnsw ("embedding" halfvec_ip_ops) WHERE category = 'top';--> statement-breakpoint
+CREATE INDEX "products_nearest_bottom" ON "products" USING hnsw ("embedding" halfvec_ip_ops) WHERE category = 'bottom';--> statement-breakpoint
+CREATE INDEX "products_nearest_dress" ON "products" USING hnsw ("embedding" halfvec_ip_ops) WHERE category = 'dress';--> statement-breakpoint
+CREATE INDEX "products_nearest_outerwear" ON "products" USING hnsw ("embedding" halfvec_ip_ops) WHERE category = 'outerwear';--> statement-breakpoint
+CREATE INDEX "products_nearest_shoes" ON "products" USING hnsw ("embedding" halfvec_ip_ops) WHERE category = 'shoes';--> statement-breakpoint
+CREATE INDEX "products_nearest_bag" ON "products" USING hnsw ("embedding" halfvec_ip_ops) WHERE category = 'bag';--> statement-breakpoint
+CREATE INDEX "products_nearest_accessory" ON "products" USING hnsw ("embedding" halfvec_ip_ops) WHERE category = 'accessory';--> statement-breakpoint
 CREATE INDEX "records_changes" ON "records" USING btree ("user_id","kind","revision");
