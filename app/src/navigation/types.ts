@@ -6,7 +6,9 @@ import type { ChatParams } from './chatRoutes';
 import type { PlannerParams } from './plannerRoutes';
 import type { ScanParams } from './scanRoutes';
 
-export type TabParams = Record<'Scan' | 'Chat' | 'Planner' | 'Wardrobe' | 'Settings', undefined>;
+export type TabParams = Record<'Scan' | 'Chat' | 'Wardrobe' | 'Settings', undefined> & {
+  Planner: { date?: string } | undefined;
+};
 
 export type RootParams = ScanParams &
   PlannerParams &

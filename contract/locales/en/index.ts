@@ -1,8 +1,10 @@
 import common from './common.json';
 import errors from './errors.json';
 import garments from './garments.json';
+import looks from './looks.json';
 import notifications from './notifications.json';
 import offers from './offers.json';
+import planner from './planner.json';
 import profile from './profile.json';
 import reasons from './reasons.json';
 import refine from './refine.json';
@@ -12,14 +14,17 @@ import settings from './settings.json';
 import signIn from './signIn.json';
 import tabs from './tabs.json';
 import trends from './trends.json';
+import wardrobe from './wardrobe.json';
 import weather from './weather.json';
 
 export default {
   common,
   errors,
   garments,
+  looks,
   notifications,
   offers,
+  planner,
   profile,
   reasons,
   refine,
@@ -29,5 +34,6 @@ export default {
   signIn,
   tabs,
   trends,
+  wardrobe,
   weather,
 };

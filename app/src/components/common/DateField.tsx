@@ -5,6 +5,7 @@ import { Platform, View } from 'react-native';
 import { useLanguage } from '../../i18n';
 import { formatDay } from '../../i18n/format';
 import { Row } from './Row';
+import { Text } from './Text';
 
 export interface DateFieldProps {
   label: string;
@@ -14,7 +15,7 @@ export interface DateFieldProps {
   error?: string;
 }
 
-export function DateField({ label, value, onChange }: DateFieldProps): ReactElement {
+export function DateField({ label, value, onChange, error }: DateFieldProps): ReactElement {
   const language = useLanguage();
   const [open, setOpen] = useState(false);
   return (
@@ -39,6 +40,11 @@ export function DateField({ label, value, onChange }: DateFieldProps): ReactElem
           onDismiss={() => setOpen(false)}
         />
       )}
+      {error ? (
+        <Text variant="label" color="danger" role="alert">
+          {error}
+        </Text>
+      ) : null}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { Category, Piece, Placement, WardrobeItem } from '@outfit/contract';
 import { useMemo } from 'react';
 import { useAppSelector } from '../../store/hooks';
-import { selectItemsById } from '../../store/records/selectors';
+import { type SavedLook, selectItemsById } from '../../store/records/selectors';
 import { layOut, withinCanvas } from './layout';
 
 /** A piece together with what it stands for. */
@@ -66,3 +66,15 @@ export const pieceOfItem = ({ id, category }: WardrobeItem): Piece => ({
 });
 
 export const pieceNames = (pieces: ShownPiece[]): string => pieces.map(({ name }) => name).join(', ');
+
+/** A look that nobody has named goes by its first two pieces. */
+export function lookName({ stylebook, look }: SavedLook, items: Map<string, WardrobeItem>): string {
+  const given =
+    stylebook.looks.length === 1
+      ? stylebook.title || look.name
+      : [stylebook.title, look.name].filter(Boolean).join(' · ');
+  return given || pieceNames(showPieces(look.pieces, items).slice(0, 2));
+}
+
+export const useLookName = (saved: SavedLook | undefined): string =>
+  useAppSelector((state) => (saved ? lookName(saved, selectItemsById(state)) : ''));

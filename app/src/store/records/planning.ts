@@ -1,7 +1,14 @@
 import type { Look, Plan, SuggestedDay } from '@outfit/contract';
 import { randomUUID } from 'expo-crypto';
 import type { Draft, Drafts } from './edits';
-import { itemIdsOf, lookOf, selectLooks, selectPlans, selectStylebooksById } from './selectors';
+import {
+  itemIdsOf,
+  lookOf,
+  type SavedLook,
+  selectLooks,
+  selectPlans,
+  selectStylebooksById,
+} from './selectors';
 import type { RecordsState } from './slice';
 
 type State = { records: RecordsState };
@@ -17,7 +24,19 @@ export const stylebookOfLook = (
   looks: [{ id: randomUUID(), name: look.name, pieces: look.pieces }],
 });
 
-export const marked = (state: State, plan: Plan, worn: boolean): Plan => ({
+/** A stylebook of one look also takes that look's name. */
+export const stylebookWithLook = (
+  { stylebook, look }: SavedLook,
+  edit: Pick<Look, 'name' | 'pieces'>,
+  occasion?: string,
+): Draft<'stylebooks'> => ({
+  ...stylebook,
+  title: stylebook.looks.length === 1 ? edit.name : stylebook.title,
+  occasion: occasion ?? stylebook.occasion,
+  looks: stylebook.looks.map((each) => (each.id === look.id ? { ...each, ...edit } : each)),
+});
+
+export const marked = <T extends Draft<'plans'>>(state: State, plan: T, worn: boolean): T => ({
   ...plan,
   worn,
   wornItemIds: worn ? itemIdsOf(lookOf(plan, selectStylebooksById(state))?.look) : null,
@@ -35,13 +54,13 @@ export const copied = (plan: Plan, date: string): Plan => ({
   wornItemIds: null,
 });
 
-const piecesKey = ({ pieces }: Look): string =>
+export const piecesKey = ({ pieces }: Look): string =>
   pieces
     .map(({ wardrobeItemId, offerId, offer }) => wardrobeItemId ?? offerId ?? offer?.id)
     .sort()
     .join();
 
-/** Plans the suggested days. A look that is already saved is used again, and a plan that has a look keeps it. */
+/** Plans the suggested days. A look that is already saved is used again, and a plan that has a look keeps it, so saving twice adds nothing. */
 export function plansForDays(state: State, days: SuggestedDay[], label?: string): Drafts {
   const known = new Map(
     selectLooks(state).map(({ stylebook, look }) => [
@@ -52,7 +71,9 @@ export function plansForDays(state: State, days: SuggestedDay[], label?: string)
   const stylebooks: Draft<'stylebooks'>[] = [];
   const plans: Draft<'plans'>[] = [];
   for (const { date, look, kept, planId, occasion } of days) {
-    const standing = selectPlans(state).find(({ id }) => id === planId);
+    const standing = selectPlans(state).find(
+      (plan) => plan.id === planId || (label && plan.date === date && plan.label === label),
+    );
     if (!look || kept || (standing && lookOf(standing, selectStylebooksById(state)))) continue;
     if (!known.has(piecesKey(look))) {
       const stylebook = stylebookOfLook(look, occasion);

@@ -1,39 +1,23 @@
 import { picturesOf, type RecordKind, SYNC_ROUTES, type WardrobeItem } from '@outfit/contract';
-import { AppState } from 'react-native';
 import type { AppStore } from '..';
 import { i18n } from '../../i18n';
 import { call, RequestError } from '../../services/api';
 import { keepPicture } from '../../services/pictures';
 import { showToast } from '../../services/prompts';
+import { inTurns } from '../../utils/inTurns';
 import { selectOnline } from '../deviceSlice';
+import { keepFresh, onChange } from '../watch';
 import { exchangeRecords, type RecordServer } from './exchange';
 import { loadRecords, storeRecords } from './persistence';
 import { selectStylebooks, selectUnsentCount, selectWardrobe } from './selectors';
 import { recordsLoaded } from './slice';
 
-const POLL_MS = 30_000;
 const PAGE_SIZE = 1000;
 
 let exchangeNow = (): Promise<void> => Promise.resolve();
 
 /** Resolves once the server has this device's edits, and this device has the server's. */
 export const syncRecords = (): Promise<void> => exchangeNow();
-
-/** One run at a time; all who ask during a run share the next. */
-function inTurns(work: () => Promise<void>): () => Promise<void> {
-  let running: Promise<unknown> = Promise.resolve();
-  let next: Promise<void> | undefined;
-  return () => {
-    if (!next) {
-      next = running.then(() => {
-        next = undefined;
-        return work();
-      });
-      running = next.catch(() => undefined);
-    }
-    return next;
-  };
-}
 
 /** Once stopped it sends and delivers nothing, so one account's records never reach another. */
 function serverUntil(stopping: AbortSignal): RecordServer {
@@ -94,23 +78,19 @@ export async function keepRecordsInStep(store: AppStore, userId: string): Promis
       showToast(i18n.t('wardrobe.notSynced'));
     });
 
-  let seen = store.getState();
-  const unsubscribe = store.subscribe(() => {
-    const [before, now] = [seen, store.getState()];
-    seen = now;
-    const edited = now.records !== before.records;
-    if (edited) persist().catch(() => showToast(i18n.t('wardrobe.notStored')));
-    const hasNews = !selectOnline(before) || (edited && selectUnsentCount(now) > 0);
-    if (selectOnline(now) && hasNews) exchangeQuietly();
-  });
-  const timer = setInterval(() => AppState.currentState !== 'background' && exchangeQuietly(), POLL_MS);
-  const waking = AppState.addEventListener('change', (status) => status === 'active' && exchangeQuietly());
-  exchangeQuietly();
+  const stopWatching = onChange(
+    store,
+    (state) => state.records,
+    () => {
+      persist().catch(() => showToast(i18n.t('wardrobe.notStored')));
+      if (selectOnline(store.getState()) && selectUnsentCount(store.getState()) > 0) exchangeQuietly();
+    },
+  );
+  const stopRefreshing = keepFresh(store, exchangeQuietly);
 
   return () => {
     stopping.abort();
-    unsubscribe();
-    clearInterval(timer);
-    waking.remove();
+    stopWatching();
+    stopRefreshing();
   };
 }

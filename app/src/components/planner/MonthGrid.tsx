@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatDay, formatNumber } from '../../i18n/format';
+import { useAppSelector } from '../../store/hooks';
+import { lookOf, selectPlansByDate, selectStylebooksById } from '../../store/records';
+import { radius, themedStyles } from '../../styles/theme';
+import { Text } from '../common/Text';
+import { Touch } from '../common/Touch';
+import { CANVAS_RATIO } from '../looks/layout';
+import { LookCollage } from '../looks/LookCollage';
+import { planName } from './planName';
+import { firstWeekday } from './useCalendar';
+import { monthOf, weeksOfMonth } from './weeks';
+
+interface Props {
+  /** Any date in the month. */
+  month: string;
+  today: string;
+  chosen: string;
+  onChoose(date: string): void;
+}
+
+function DayCell({ date, today, chosen, onChoose }: Omit<Props, 'month'> & { date: string }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const plans = useAppSelector(selectPlansByDate).get(date) ?? [];
+  const stylebooks = useAppSelector(selectStylebooksById);
+  const look = plans.map((plan) => lookOf(plan, stylebooks)?.look).find(Boolean);
+  const label = [
+    formatDay(date, { weekday: 'long', day: 'numeric', month: 'long' }),
+    ...plans.map((plan) => planName(plan, t)),
+  ].join(', ');
+  return (
+    <Touch
+      testID={`cell-${date}`}
+      label={label}
+      aria-selected={date === chosen}
+      onPress={() => onChoose(date)}
+      style={[styles.cell, date === chosen && styles.chosen]}
+    >
+      <View style={date === today && styles.today}>
+        <Text variant="caption" color={date === today ? 'onAccent' : 'text'} centered>
+          {formatNumber(Number(date.slice(8)))}
+        </Text>
+      </View>
+      {look ? (
+        <LookCollage pieces={look.pieces} style={styles.look} />
+      ) : (
+        <View style={[styles.look, styles.blank]} />
+      )}
+      {plans.length > (look ? 1 : 0) && <View style={styles.more} />}
+    </Touch>
+  );
+}
+
+export function MonthGrid({ month, ...choice }: Props): ReactElement {
+  const styles = useStyles();
+  const weeks = weeksOfMonth(month, firstWeekday());
+  return (
+    <View>
+      <View aria-hidden style={styles.week}>
+        {weeks[0]?.map((date) => (
+          <Text key={date} variant="caption" color="muted" centered style={styles.cell}>
+            {formatDay(date, { weekday: 'narrow' })}
+          </Text>
+        ))}
+      </View>
+      {weeks.map((week) => (
+        <View key={week[0]} style={styles.week}>
+          {week.map((date) =>
+            monthOf(date) === monthOf(month) ? (
+              <DayCell key={date} date={date} {...choice} />
+            ) : (
+              <View key={date} style={styles.cell} />
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  week: { flexDirection: 'row' },
+  cell: {
+    flex: 1,
+    gap: 1,
+    padding: 1,
+    borderRadius: radius.small + 2,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+  },
+  chosen: { borderColor: colors.text },
+  today: { borderRadius: radius.round, backgroundColor: colors.accent },
+  look: { width: '100%', aspectRatio: CANVAS_RATIO, borderRadius: radius.small },
+  blank: { backgroundColor: colors.tile, opacity: 0.5 },
+  more: {
+    position: 'absolute',
+    bottom: 4,
+    end: 4,
+    width: 10,
+    height: 10,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.onAccent,
+    backgroundColor: colors.accent,
+  },
+}));

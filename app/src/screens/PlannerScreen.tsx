@@ -1,0 +1,135 @@
+import { addDays } from '@outfit/contract';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ADD_BUTTON_CLEARANCE, AddButton } from '../components/common/AddButton';
+import { Button } from '../components/common/Button';
+import { Segments } from '../components/common/Choices';
+import { IconButton } from '../components/common/IconButton';
+import { Pill } from '../components/common/Pill';
+import { Screen } from '../components/common/Screen';
+import { DayRow } from '../components/planner/DayRow';
+import { exportCalendar } from '../components/planner/exportCalendar';
+import { MonthGrid } from '../components/planner/MonthGrid';
+import { PeriodBar } from '../components/planner/PeriodBar';
+import { PlanSheet } from '../components/planner/PlanSheet';
+import { firstWeekday, useToday } from '../components/planner/useCalendar';
+import { useForecast } from '../components/planner/useForecast';
+import { addMonths, monthOf, weekOf } from '../components/planner/weeks';
+import { formatDay } from '../i18n/format';
+import type { TabParams } from '../navigation/types';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectPlans } from '../store/records';
+import { useSyncOnFocus } from '../store/records/useSyncOnFocus';
+import { space } from '../styles/theme';
+
+const VIEWS = ['week', 'month'] as const;
+const SHORT_DAY = { day: 'numeric', month: 'short' } as const;
+
+export function PlannerScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const tab = useNavigation<BottomTabNavigationProp<TabParams, 'Planner'>>();
+  const today = useToday();
+  const forecast = useForecast();
+  const plans = useAppSelector(selectPlans);
+  const date = useRoute<RouteProp<TabParams, 'Planner'>>().params?.date ?? today;
+  const [view, setView] = useState<(typeof VIEWS)[number]>('week');
+  const [openPlanId, setOpenPlanId] = useState<string>();
+  useSyncOnFocus();
+
+  const weekly = view === 'week';
+  const week = weekOf(date, firstWeekday());
+  const [first = date, last = date] = [week[0], week[6]];
+  const showsToday = weekly ? week.includes(today) : monthOf(date) === monthOf(today);
+  const openPlan = plans.find(({ id }) => id === openPlanId);
+  const show = (shown: string | undefined): void => tab.setParams({ date: shown });
+
+  return (
+    <Screen
+      title={t('tabs.planner')}
+      actions={
+        <IconButton
+          icon="calendar-export"
+          label={t('planner.export')}
+          disabled={plans.length === 0}
+          onPress={() => dispatch(exportCalendar())}
+        />
+      }
+    >
+      <View style={styles.controls}>
+        <Segments
+          label={t('tabs.planner')}
+          options={VIEWS}
+          value={view}
+          nameOf={(each) => t(`planner.${each}`)}
+          onChange={setView}
+        />
+        <PeriodBar
+          title={
+            weekly
+              ? `${formatDay(first, SHORT_DAY)} – ${formatDay(last, SHORT_DAY)}`
+              : formatDay(date, { month: 'long', year: 'numeric' })
+          }
+          onStep={(direction) => show(weekly ? addDays(date, 7 * direction) : addMonths(date, direction))}
+        >
+          {!showsToday && <Pill label={t('common.today')} onPress={() => show(undefined)} />}
+        </PeriodBar>
+      </View>
+      <ScrollView contentContainerStyle={styles.days}>
+        {!weekly && <MonthGrid month={date} today={today} chosen={date} onChoose={show} />}
+        {(weekly ? week : [date]).map((day) => (
+          <DayRow
+            key={day}
+            date={day}
+            today={today}
+            weather={forecast.get(day)}
+            onPressPlan={setOpenPlanId}
+          />
+        ))}
+      </ScrollView>
+      <Button
+        icon="creation"
+        label={t('planner.fillWeek')}
+        onPress={() => navigation.navigate('FillWeek', { from: first > today ? first : today })}
+        style={styles.fill}
+      />
+      <AddButton
+        label={t('common.add')}
+        choices={[
+          {
+            icon: 'calendar-plus',
+            label: t('planner.addPlan'),
+            onPress: () => navigation.navigate('PlanForm', { date }),
+          },
+          {
+            icon: 'view-dashboard-outline',
+            label: t('looks.new'),
+            onPress: () => navigation.navigate('LookEditor', { date }),
+          },
+          {
+            icon: 'bag-suitcase-outline',
+            label: t('planner.trip'),
+            onPress: () => navigation.navigate('Trip'),
+          },
+        ]}
+      />
+      {openPlan && <PlanSheet plan={openPlan} today={today} onClose={() => setOpenPlanId(undefined)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: space.edge },
+  days: { gap: space.sm, paddingHorizontal: space.edge, paddingBottom: ADD_BUTTON_CLEARANCE },
+  fill: {
+    position: 'absolute',
+    bottom: space.edge + 6,
+    start: space.edge,
+    maxWidth: '72%',
+    borderRadius: space.lg,
+  },
+});
