@@ -1,7 +1,8 @@
 import { arrangeOffers, Id, type Listing } from '@outfit/contract';
 import { and, arrayOverlaps, desc, eq, inArray, or } from 'drizzle-orm';
 import type { Db } from '../db';
-import { searchProducts } from '../offers';
+import { searchProducts } from '../offers/search';
+import { dot } from '../vision/describe/vectors';
 import { offerColumns, offerFields } from './offer-fields';
 import { signaturesAgree } from './picture';
 import { priceHistory, type Product, products, shops } from './tables';
@@ -10,9 +11,6 @@ const LOOKALIKES = 30;
 const MOST_CANDIDATES = 200;
 const SAME_PICTURE_COSINE = 0.9;
 const PRICE_CHANGES = 60;
-
-const dot = (a: ArrayLike<number>, b: readonly number[]): number =>
-  b.reduce((sum, value, at) => sum + value * a[at]!, 0);
 
 async function lookalikesOf(db: Db, { category, embedding }: Product): Promise<string[]> {
   const nearest = await searchProducts(db, {

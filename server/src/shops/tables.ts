@@ -1,6 +1,8 @@
-import type { Category, Department, GarmentType } from '@outfit/contract';
+import { CATEGORIES, type Category, type Department, type GarmentType } from '@outfit/contract';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
+  halfvec,
   index,
   jsonb,
   numeric,
@@ -9,7 +11,6 @@ import {
   text,
   timestamp,
   uuid,
-  vector,
 } from 'drizzle-orm/pg-core';
 import { type Appearance, EMBEDDING_SIZE } from '../vision/describe/types';
 import type { FeedSettings, ImportReport } from './types';
@@ -68,7 +69,7 @@ export const products = pgTable(
     pictureVersion: text('picture_version').notNull(),
     /** A tiny thumbnail, which recognises the picture after another shop has resized it. */
     pictureSignature: text('picture_signature').notNull(),
-    embedding: vector('embedding', { dimensions: EMBEDDING_SIZE }).notNull(),
+    embedding: halfvec('embedding', { dimensions: EMBEDDING_SIZE }).notNull(),
     embedderId: text('embedder_id').notNull(),
     appearance: jsonb('appearance').$type<Omit<Appearance, 'embedding'>>().notNull(),
     createdAt: timestamp('created_at', { withTimezone: true }).notNull().defaultNow(),
@@ -78,6 +79,13 @@ export const products = pgTable(
     index('products_shop').on(table.shopId, table.id),
     index('products_picture').on(table.pictureId),
     index('products_identity').using('gin', table.identityKeys),
+    index('products_kind').on(table.category, table.type),
+    // Every search is within a category, so each has its own smaller index.
+    ...CATEGORIES.map((category) =>
+      index(`products_nearest_${category}`)
+        .using('hnsw', table.embedding.op('halfvec_ip_ops'))
+        .where(sql.raw(`category = '${category}'`)),
+    ),
   ],
 );
 

@@ -95,13 +95,18 @@ export function standardize(graph: Graph, pixels: Value, mean: number[], deviati
   return graph.op('Div', [graph.op('Sub', [planes, perChannel(mean)]), perChannel(deviation)]);
 }
 
+/** Turns [1, 3, height, width] into [1, outputs, rows, columns]. */
+export function embedPatches(graph: Graph, image: Value, { weight, bias }: Linear): Value {
+  return graph.op('Conv', [image, graph.floats(weight), graph.floats(bias)], {
+    strides: weight.dims.slice(2),
+  });
+}
+
 /** Cuts [1, 3, height, width] into tokens [1, patches, width], stretching a square grid of learned `positions` to fit. */
 export function patchTokens(graph: Graph, image: Value, projection: Linear, positions: FloatTensor): Value {
-  const [width, , patch] = projection.weight.dims as [number, number, number];
+  const width = projection.weight.dims[0]!;
   const side = Math.sqrt(positions.data.length / width);
-  const patches = graph.op('Conv', [image, graph.floats(projection.weight), graph.floats(projection.bias)], {
-    strides: [patch, patch],
-  });
+  const patches = embedPatches(graph, image, projection);
   const planes = transposeInto(new Float32Array(positions.data.length), {
     data: positions.data,
     dims: [side * side, width],

@@ -14,6 +14,7 @@ interface Entry {
 
 /** A safetensors file of 32-bit floats, read one tensor at a time. */
 export interface Weights {
+  has(name: string): boolean;
   dims(name: string): number[];
   tensor(name: string): FloatTensor;
   /** `count` slices along the first axis, for tables too large to read at once. */
@@ -50,6 +51,7 @@ export function openWeights(path: string): Weights {
   }
 
   return {
+    has: (name) => name in entries,
     dims: (name) => entry(name).shape,
     tensor: (name) => read(name, entry(name).shape, 0),
     rows(name, first, count) {

@@ -40,17 +40,19 @@ export async function prepareGraph(store: ModelStore, recipe: GraphRecipe): Prom
   });
 }
 
+export const sessionOptions = (threads: number): InferenceSession.SessionOptions => ({
+  intraOpNumThreads: threads,
+  // A memory pattern is kept for every input shape, and our shapes vary.
+  enableMemPattern: false,
+  // Spinning threads would take the cores from the next model and from the database.
+  extra: { session: { intra_op: { allow_spinning: '0' } } },
+});
+
 /** `run` blocks its thread, so open sessions in a worker. */
 export async function openSession(
   store: ModelStore,
   recipe: GraphRecipe,
   threads: number,
 ): Promise<InferenceSession> {
-  return InferenceSession.create(await prepareGraph(store, recipe), {
-    intraOpNumThreads: threads,
-    // A memory pattern is kept for every input shape, and our shapes vary.
-    enableMemPattern: false,
-    // Spinning threads would take the cores from the next model and from the database.
-    extra: { session: { intra_op: { allow_spinning: '0' } } },
-  });
+  return InferenceSession.create(await prepareGraph(store, recipe), sessionOptions(threads));
 }

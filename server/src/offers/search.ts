@@ -1,0 +1,117 @@
+import type { Category, Color, Department, GarmentType, Money, Offer } from '@outfit/contract';
+import { and, desc, eq, inArray, innerProduct, lte, sql, type SQL } from 'drizzle-orm';
+import type { Db } from '../db';
+import { offerColumns, offerFields } from '../shops/offer-fields';
+import { products, shops, type Product } from '../shops/tables';
+import { EMBEDDER_ID, type Appearance } from '../vision/describe/types';
+import { dot } from '../vision/describe/vectors';
+
+export interface ProductFilter {
+  category: Category;
+  types?: readonly GarmentType[];
+  colors?: readonly Color[];
+  /** Unisex products belong to every department. */
+  department?: Department;
+  budget?: Money;
+  shopId?: string;
+}
+
+/** A product near a query, with what ranking needs of it. */
+export interface Neighbour extends Pick<Product, 'id' | 'shopId' | 'groupId' | 'pictureId' | 'appearance'> {
+  cosine: number;
+}
+
+export interface FoundProduct extends Pick<Product, 'category' | 'type' | 'department'> {
+  offer: Offer;
+  appearance: Appearance;
+}
+
+const LEAST_SEARCH_WIDTH = 100;
+
+function conditionsOf({
+  category,
+  types,
+  colors,
+  department,
+  budget,
+  shopId,
+}: ProductFilter): SQL | undefined {
+  return and(
+    eq(products.category, category),
+    products.inStock,
+    eq(products.embedderId, EMBEDDER_ID),
+    types?.length ? inArray(products.type, [...types]) : undefined,
+    colors?.length ? inArray(sql`${products.appearance}->>'color'`, [...colors]) : undefined,
+    department && inArray(products.department, [department, 'unisex']),
+    budget && and(eq(products.currency, budget.currency), lte(products.price, budget.price)),
+    shopId === undefined ? undefined : eq(products.shopId, shopId),
+  );
+}
+
+/** The products in stock that pass the filter, nearest first. */
+export async function nearestProducts(
+  db: Db,
+  embedding: Float32Array,
+  filter: ProductFilter,
+  limit: number,
+): Promise<Neighbour[]> {
+  const { id, shopId, groupId, pictureId, appearance } = products;
+  // Half precision is all that the column keeps, and shorter numbers parse faster.
+  const distance = innerProduct(
+    products.embedding,
+    Array.from(embedding, (value) => Number(value.toPrecision(4))),
+  )
+    .mapWith(Number)
+    .as('distance');
+  const rows = await db.transaction(async (tx) => {
+    // Without an iterative scan, the index stops after its first few results however many the filter removes.
+    await tx.execute(sql`select
+      set_config('hnsw.ef_search', ${String(Math.max(limit, LEAST_SEARCH_WIDTH))}, true),
+      set_config('hnsw.iterative_scan', 'relaxed_order', true)`);
+    return tx
+      .select({ id, shopId, groupId, pictureId, appearance, distance })
+      .from(products)
+      .where(conditionsOf(filter))
+      .orderBy(distance)
+      .limit(limit);
+  });
+  return rows
+    .map(({ distance: negated, ...row }) => ({ ...row, cosine: -negated }))
+    .sort((a, b) => b.cosine - a.cosine);
+}
+
+/** Nearest to `embedding` first, or newest first without one. */
+export async function searchProducts(
+  db: Db,
+  { embedding, limit, ...filter }: ProductFilter & { embedding?: Float32Array; limit: number },
+): Promise<FoundProduct[]> {
+  const nearest = embedding && (await nearestProducts(db, embedding, filter, limit));
+  const { category, type, department, appearance } = products;
+  const rows = await db
+    .select({ ...offerColumns, category, type, department, appearance, embedding: products.embedding })
+    .from(products)
+    .innerJoin(shops, eq(shops.id, products.shopId))
+    .where(
+      nearest
+        ? inArray(
+            products.id,
+            nearest.map(({ id }) => id),
+          )
+        : conditionsOf(filter),
+    )
+    .orderBy(desc(products.createdAt))
+    .limit(limit);
+  return rows
+    .map((row): FoundProduct => ({
+      offer: {
+        ...offerFields(row),
+        matchType: 'alternative',
+        similarity: embedding ? dot(embedding, row.embedding) : 0,
+      },
+      category: row.category,
+      type: row.type,
+      department: row.department,
+      appearance: { ...row.appearance, embedding: Float32Array.from(row.embedding) },
+    }))
+    .sort((a, b) => b.offer.similarity - a.offer.similarity);
+}

@@ -1,0 +1,139 @@
+"""Fit the linear layers that read SigLIP's vectors, from what export-features.ts wrote.
+
+    fit.py WORK_DIR OUTPUT
+"""
+
+import json
+import sys
+from collections.abc import Callable
+from dataclasses import dataclass
+from pathlib import Path
+from typing import Any
+
+import numpy as np
+import torch
+from safetensors.torch import save_file
+from torch import Tensor
+from torch.nn import functional as F
+
+WIDTH, REGISTERS, EMBEDDING_SIZE = 768, 7, 256
+LOGIT_SCALE = 117.0
+"""SigLIP's own."""
+TYPE_DECAY = 2e-4
+PLAIN_HEAD_START = 1.0
+COLOR_UNITS_PER_LOGIT = 1.5
+
+Layer = tuple[Tensor, Tensor]
+"""Weight and bias."""
+
+
+@dataclass
+class Features:
+    samples: list[dict[str, Any]]
+    pooled: Tensor
+    tokens: list[Tensor]
+    prompts: dict[str, Tensor]
+    phrases: Tensor
+    category_of_type: Tensor
+
+    def pooled_of(self, name: str) -> Tensor:
+        return self.pooled[[sample["set"] == name for sample in self.samples]]
+
+
+def read_features(work: Path) -> Features:
+    samples = json.loads((work / "samples.json").read_text())
+    text = json.loads((work / "prompts.json").read_text())
+    pooled, tokens = (torch.from_numpy(np.fromfile(work / name, np.float32)).view(-1, WIDTH) for name in ("pooled.f32", "tokens.f32"))
+    rows = {name: [torch.tensor(row) for row in group] for name, group in text["vectors"].items()}
+    return Features(
+        samples=samples,
+        pooled=pooled,
+        tokens=list(tokens.split([sample["grid"] ** 2 + REGISTERS for sample in samples])),
+        prompts={name: F.normalize(torch.stack([row.mean(0) for row in group]), dim=-1) for name, group in rows.items()},
+        phrases=torch.cat([*rows["types"], *rows["patterns"], *rows["colors"]]),
+        category_of_type=torch.tensor(text["categoryOfType"]),
+    )
+
+
+def minimise(loss: Callable[[], Tensor], parameters: list[Tensor], steps: int) -> None:
+    optimiser = torch.optim.LBFGS([value.requires_grad_() for value in parameters], max_iter=steps, line_search_fn="strong_wolfe")
+
+    def evaluate() -> Tensor:
+        optimiser.zero_grad()
+        value = loss()
+        value.backward()
+        return value
+
+    optimiser.step(evaluate)
+
+
+def zero_shot(prompts: Tensor, scale: float = LOGIT_SCALE) -> Layer:
+    return scale * prompts, torch.zeros(len(prompts))
+
+
+def fit_types(features: Features) -> Layer:
+    """Corrects the prompts, but only among the types that are labelled: the rest keep what SigLIP knows of them."""
+    labelled = [index for index, sample in enumerate(features.samples) if sample["types"]]
+    allowed = torch.zeros(len(labelled), len(features.category_of_type), dtype=torch.bool)
+    for row, index in enumerate(labelled):
+        allowed[row, features.samples[index]["types"]] = True
+    categories = torch.tensor([features.samples[index]["category"] for index in labelled])
+    rivals = (categories[:, None] == features.category_of_type) & allowed.any(0)
+    pooled, centre = features.pooled[labelled], features.pooled.mean(0)
+    weight, _ = zero_shot(features.prompts["types"], 0.7 * LOGIT_SCALE)
+    correction, offset = torch.zeros_like(weight), torch.zeros(len(weight))
+
+    def loss() -> Tensor:
+        scores = pooled @ weight.T + (pooled - centre) @ correction.T + offset
+        missed = scores.masked_fill(~rivals, -1e4).logsumexp(1) - scores.masked_fill(~allowed, -1e4).logsumexp(1)
+        return missed.mean() + TYPE_DECAY * (correction.square().sum() + 10 * offset.square().sum())
+
+    minimise(loss, [correction, offset], 100)
+    return weight + correction, offset - correction @ centre
+
+
+def fit_patch_categories(features: Features) -> Layer:
+    """One output for each category and a last one for anything else."""
+    tokens, targets = [], []
+    for index, sample in enumerate(features.samples):
+        if sample["set"] == "studio" or (sample["set"] == "street" and index % 4 == 0):
+            shares = torch.tensor(sample["shares"], dtype=torch.float32).T
+            tokens.append(features.tokens[index][:-REGISTERS])
+            targets.append(torch.cat([shares, (1 - shares.sum(1, keepdim=True)).clamp(min=0)], dim=1))
+    inputs, target = torch.cat(tokens), torch.cat(targets)
+    centre, spread = inputs.mean(0), inputs.std(0)
+    inputs = (inputs - centre) / spread
+    weight, bias = torch.zeros(target.shape[1], WIDTH), torch.zeros(target.shape[1])
+    minimise(lambda: F.cross_entropy(inputs @ weight.T + bias, target) + 3e-3 * weight.square().sum(), [weight, bias], 60)
+    return weight / spread, bias - (weight / spread) @ centre
+
+
+def fit_projections(features: Features) -> tuple[Layer, Layer]:
+    """The main axes along which garments and their descriptions differ, less those of how they were pictured."""
+    street, flat = features.pooled_of("street").mean(0), features.pooled_of("flatlay").mean(0)
+    image_centre, text_centre = (street + flat) / 2, features.phrases.mean(0)
+    settings = features.prompts["settings"]
+    nuisances = torch.linalg.qr(torch.stack([image_centre, street - flat, *(settings[1:] - settings[0])], dim=1)).Q
+    images, phrases = features.pooled - image_centre, features.phrases - text_centre
+    spread = images.T @ images / len(images) + 0.3 * phrases.T @ phrases / len(phrases)
+    keep = torch.eye(WIDTH) - nuisances @ nuisances.T
+    axes = torch.linalg.eigh(keep @ spread @ keep).eigenvectors.T.flip(0)[:EMBEDDING_SIZE]
+    return (axes, -axes @ image_centre), (axes, -axes @ text_centre)
+
+
+def main(work: str, output: str) -> None:
+    features = read_features(Path(work))
+    prompts = features.prompts
+    layers = {name: zero_shot(prompts[name]) for name in ("patterns", "clothing", "notClothing")}
+    # Most clothes are plain (the first pattern), and a pattern named wrongly is worse than none.
+    layers["patterns"][1][0] = PLAIN_HEAD_START
+    layers["colors"] = zero_shot(prompts["colors"], COLOR_UNITS_PER_LOGIT * LOGIT_SCALE)
+    layers["types"] = fit_types(features)
+    layers["patchCategories"] = fit_patch_categories(features)
+    layers["imageProjection"], layers["textProjection"] = fit_projections(features)
+    tensors = {f"{name}.{part}": value for name, layer in layers.items() for part, value in zip(("weight", "bias"), layer)}
+    save_file({name: value.detach().contiguous().clone() for name, value in tensors.items()}, output)
+
+
+if __name__ == "__main__":
+    main(*sys.argv[1:])
