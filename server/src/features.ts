@@ -4,6 +4,7 @@ import type { Feature } from './feature';
 import { notificationsFeature } from './notifications';
 import { picturesFeature } from './pictures';
 import type { Platform } from './platform';
+import { shopsFeature } from './shops';
 import { syncFeature } from './sync';
 import { trendsFeature } from './trends';
 
@@ -19,6 +20,7 @@ export async function composeFeatures(platform: Platform): Promise<Feature[]> {
 
   add(accountsFeature(platform, { exportAccount }));
   const { notify } = add(notificationsFeature(platform));
+  add(shopsFeature(platform));
   add(trendsFeature(platform, { notify }));
   add(syncFeature(platform));
   add(picturesFeature(platform));

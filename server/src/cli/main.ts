@@ -2,6 +2,7 @@
 import { Command, InvalidArgumentError } from 'commander';
 import { addBackupCommands } from '../backup/command';
 import { addScanCommand } from '../scans/command';
+import { addShopCommands } from '../shops/commands';
 import type { RunTask } from '../task';
 import { addTrendCommands } from '../trends';
 import { holdUnlessTaken, type Invocation, runTask } from './hold';
@@ -49,6 +50,7 @@ program
   });
 
 addScanCommand(program, run);
+addShopCommands(program, run, terminal);
 addTrendCommands(program, run);
 addBackupCommands(program, run);
 

@@ -1,40 +1,25 @@
 import { hash } from 'node:crypto';
-import { PHOTO_LIMITS } from '@outfit/contract';
 import sharp from 'sharp';
+import { preparePhoto } from '../vision/photo/decode';
 
 /** Our own copy of a shop's picture. */
 export interface ProductPicture {
   id: string;
-  jpeg: Buffer;
+  jpeg: Uint8Array;
   signature: string;
 }
 
 const LONGEST_SIDE = 768;
 const SIGNATURE_SIDE = 16;
-const FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif'];
 
-/** Undefined for bytes that are no photo, or a broken one. */
-export async function copyPicture(bytes: Uint8Array): Promise<ProductPicture | undefined> {
-  try {
-    const original = sharp(bytes, {
-      limitInputPixels: PHOTO_LIMITS.pixels,
-      failOn: 'error',
-      autoOrient: true,
-    });
-    if (!FORMATS.includes((await original.metadata()).format)) return undefined;
-    const jpeg = await original
-      .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg({ quality: 88 })
-      .toBuffer();
-    const thumbnail = await sharp(jpeg)
-      .resize(SIGNATURE_SIDE, SIGNATURE_SIDE, { fit: 'fill', fastShrinkOnLoad: false })
-      .raw()
-      .toBuffer();
-    return { id: hash('sha256', jpeg).slice(0, 32), jpeg, signature: thumbnail.toString('base64') };
-  } catch {
-    return undefined;
-  }
+/** Throws `PhotoError` for bytes that are no photo, or a broken one. */
+export async function copyPicture(bytes: Uint8Array): Promise<ProductPicture> {
+  const { jpeg } = await preparePhoto(bytes, LONGEST_SIDE);
+  const thumbnail = await sharp(jpeg)
+    .resize(SIGNATURE_SIDE, SIGNATURE_SIDE, { fit: 'fill', fastShrinkOnLoad: false })
+    .raw()
+    .toBuffer();
+  return { id: hash('sha256', jpeg).slice(0, 32), jpeg, signature: thumbnail.toString('base64') };
 }
 
 const MEAN_DIFFERENCE = 1.2;

@@ -6,6 +6,7 @@ import { type Web, WebError, type WebReply } from '../../web';
 import { cutOff, ShopError } from '../shop-error';
 
 export const LONGEST_RECORD = 20_000_000;
+export const DEEPEST_NESTING = 64;
 const LARGEST_FEED = 4 * 1024 ** 3;
 const LONGEST_DOWNLOAD_MS = 60 * 60_000;
 const HEAD_LENGTH = 64 * 1024;

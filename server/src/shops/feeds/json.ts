@@ -1,9 +1,9 @@
-import { JSONParser } from '@streamparser/json';
+import { JSONParser, TokenType } from '@streamparser/json';
 import type { z } from 'zod';
 import { SKIP } from '../rules/skip';
 import { squeeze } from '../rules/text';
 import { cutOff, ShopError } from '../shop-error';
-import { chunksOf, type FeedText, LONGEST_RECORD } from './document';
+import { chunksOf, DEEPEST_NESTING, type FeedText, LONGEST_RECORD } from './document';
 import { isNode, jsonLdRows } from './layouts/json-ld';
 import { ShopifyProduct, shopifyRows } from './layouts/shopify';
 import { WooCommerceProduct, wooCommerceRows } from './layouts/woocommerce';
@@ -27,6 +27,12 @@ export async function* jsonValues(text: FeedText, listName?: string): AsyncGener
   parser.onValue = ({ value }) => {
     values.push(value);
     sinceLastValue = 0;
+  };
+  let depth = 0;
+  parser.onToken = ({ token }) => {
+    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) depth++;
+    if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) depth--;
+    if (depth > DEEPEST_NESTING) throw new Error(`it is nested more than ${DEEPEST_NESTING} deep`);
   };
   for await (const chunk of chunksOf(text)) {
     sinceLastValue += chunk.length;

@@ -55,6 +55,10 @@ function refuseTwoPrices(names: readonly string[]): void {
 
 const isFilled = (cell: string): boolean => cell.trim() !== '';
 
+/** False for a row of totals or units. */
+const isAboutProduct = ({ title, link, picture, groupId }: FeedRow): boolean =>
+  Boolean(title ?? link ?? picture ?? groupId);
+
 export async function* tableRows(text: FeedText, flat: Layout): AsyncGenerator<FeedRow> {
   const { line, delimiter, layout } = findHeader(text.head, flat);
   const above = new RegExp(`^(?:[^\\r\\n]*(?:\\r\\n|\\n|\\r)){${line}}`);
@@ -103,7 +107,7 @@ export async function* tableRows(text: FeedText, flat: Layout): AsyncGenerator<F
 
       const cells = new Map<string, string>();
       header.forEach((name, at) => cells.get(name) || cells.set(name, values[at]?.trim() ?? ''));
-      for (const row of layout.rowsOf(cells)) {
+      for (const row of layout.rowsOf(cells).filter(isAboutProduct)) {
         yield isShifted
           ? {
               ...row,

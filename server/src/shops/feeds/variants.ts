@@ -61,8 +61,7 @@ export function colorwaysOf(group: readonly FeedRow[]): Map<string, FeedRow[]> {
   for (const [color, sizes] of splitBy(rows, (row) => squeeze(plainText(row.color, 100)))) {
     const repeatsSize = new Set(sizes.map((row) => row.size)).size < sizes.length;
     const parts = splitBy(sizes, (row) => (repeatsSize ? (row.picture ?? '') : ''));
-    for (const [picture, part] of parts)
-      colorways.set(parts.size > 1 ? `${color} ${picture.split('?v=')[0]}` : color, part);
+    for (const [picture, part] of parts) colorways.set(parts.size > 1 ? `${color} ${picture}` : color, part);
   }
   return colorways;
 }

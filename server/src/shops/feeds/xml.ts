@@ -1,11 +1,10 @@
 import { Parser } from 'htmlparser2';
 import { squeeze } from '../rules/text';
 import { cutOff, ShopError } from '../shop-error';
-import { chunksOf, type FeedText, LONGEST_RECORD } from './document';
+import { chunksOf, DEEPEST_NESTING, type FeedText, LONGEST_RECORD } from './document';
 import type { Cells } from './row';
 
 const GOOGLE_NAMESPACE = /^https?:\/\/base\.google\.com\/ns\/1\.0\/?$/;
-const DEEPEST_NESTING = 64;
 
 /**
  * Each element named in `recordNames`, flattened. A nested value keeps its parents' names, so that

@@ -50,21 +50,16 @@ async function see(
   { category, type }: OfferableProduct,
   picture: ProductPicture,
 ): Promise<Seen | Skip> {
-  try {
-    const reading = await vision.readProduct(picture.jpeg, { category, type });
-    report.embedded++;
-    if (!reading.wearable) return { reason: SKIP.pictureUnwearable };
-    const { embedding, ...appearance } = reading.appearance;
-    return {
-      category: reading.category,
-      type: appearance.type,
-      embedding: Array.from(embedding),
-      appearance,
-    };
-  } catch (error) {
-    if (error instanceof PhotoError) return { reason: SKIP.pictureDamaged };
-    throw error;
-  }
+  const reading = await vision.readProduct(picture.jpeg, { category, type });
+  report.embedded++;
+  if (!reading.wearable) return { reason: SKIP.pictureUnwearable };
+  const { embedding, ...appearance } = reading.appearance;
+  return {
+    category: reading.category,
+    type: appearance.type,
+    embedding: Array.from(embedding),
+    appearance,
+  };
 }
 
 async function readPicture(run: ImportRun, product: OfferableProduct): Promise<Pictured | Skip> {
@@ -73,7 +68,6 @@ async function readPicture(run: ImportRun, product: OfferableProduct): Promise<P
   const bytes = await found.load();
   if (isSkip(bytes)) return bytes;
   const picture = await copyPicture(bytes);
-  if (!picture) return { reason: SKIP.pictureDamaged, value: product.picture };
 
   const pictureVersion = pictureVersionOf(product, found);
   const seen = (await seenBefore(run, product, picture)) ?? (await see(run, product, picture));
@@ -99,26 +93,22 @@ async function readPicture(run: ImportRun, product: OfferableProduct): Promise<P
 async function insertNew({ db, shop, feed }: ImportRun, batch: Indexed[]): Promise<void> {
   if (batch.length === 0) return;
   await db.transaction(async (tx) => {
-    await tx
-      .insert(products)
-      .values(
-        batch.map(({ id, product, pictured }) => ({
-          id,
-          shopId: shop.id,
-          ...listedOf(product),
-          ...pictured,
-        })),
-      );
-    await tx
-      .insert(priceHistory)
-      .values(
-        batch.map(({ id, product: { price, currency } }) => ({
-          product: id,
-          readAt: feed.readAt,
-          price,
-          currency,
-        })),
-      );
+    await tx.insert(products).values(
+      batch.map(({ id, product, pictured }) => ({
+        id,
+        shopId: shop.id,
+        ...listedOf(product),
+        ...pictured,
+      })),
+    );
+    await tx.insert(priceHistory).values(
+      batch.map(({ id, product: { price, currency } }) => ({
+        product: id,
+        readAt: feed.readAt,
+        price,
+        currency,
+      })),
+    );
   });
 }
 
@@ -159,7 +149,10 @@ export async function indexPictures(
   }
 
   async function index({ id, product }: Omit<Indexed, 'pictured'>): Promise<Indexed[]> {
-    const pictured = await readPicture(run, product);
+    const pictured = await readPicture(run, product).catch((error: unknown): Skip => {
+      if (error instanceof PhotoError) return { reason: SKIP.pictureDamaged, value: error.message };
+      throw error;
+    });
     if (!isSkip(pictured)) return [{ id, product, pictured }];
     if (pictured.reason === SKIP.pictureUnwearable) await withdraw(run, [id]);
     // A known product whose new picture cannot be had keeps the old one.

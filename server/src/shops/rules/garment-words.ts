@@ -10,7 +10,8 @@ export type Meaning = GarmentType | `any_${Category}` | 'underwear' | 'not_cloth
 
 /** Languages whose names end with the thing itself: a shirt dress is a dress. */
 export const HEAD_LAST: Partial<Record<Meaning, string>> = {
-  any_top: 'top topwear jersey tunic bodysuit camisole kurta kurti *oberteil overdel topp トップス 上衣 상의',
+  any_top:
+    'top topwear knits knitwear jersey tunic bodysuit camisole kurta kurti *oberteil overdel topp トップス 上衣 상의',
   t_shirt: 't_shirt tshirt tee tişört t_paita tシャツ t恤 티셔츠 футболка футболки koszulka tričko',
   tank_top: 'tank tank_top tanktop vest_top cami singlet タンクトップ 背心 майка',
   shirt: 'shirt *hemd *skjorte *skjorta gömlek シャツ 衬衫 襯衫 셔츠 рубашка рубашки koszula košile',
@@ -37,7 +38,7 @@ export const HEAD_LAST: Partial<Record<Meaning, string>> = {
     'outerwear jacket overshirt shacket windbreaker bomber poncho cape *jacke *jakke *jacka *takki jas jassen ceket ジャケット アウター 夹克 外套 재킷 자켓 куртка куртки kurtka bunda',
   denim_jacket: 'denim_jacket jean_jacket jeansjacke spijkerjas denimjakke',
   leather_jacket: 'leather_jacket biker_jacket lederjacke',
-  blazer: 'blazer suit_jacket sport_coat sakko colbert kavaj пиджак marynarka',
+  blazer: 'blazer tuxedo suit_jacket sport_coat sakko colbert kavaj пиджак marynarka',
   cardigan: 'cardigan cardigan_vest strickjacke kofta hırka カーディガン 开衫 가디건 кардиган',
   vest: 'vest waistcoat gilet *weste yelek ベスト 马甲 жилет kamizelka',
   coat: 'coat overcoat raincoat peacoat *mantel *frakke kaban コート 大衣 코트 пальто płaszcz kabát',
@@ -46,7 +47,7 @@ export const HEAD_LAST: Partial<Record<Meaning, string>> = {
   parka: 'parka anorak',
   any_shoes:
     'shoe footwear clog mule espadrille slipper slip_on *schuh *schoen sko skor *kengät ayakkabı シューズ 靴 鞋 신발 обувь туфли buty boty',
-  sneakers: 'sneaker trainer running_shoe turnschuh スニーカー 运动鞋 운동화 кроссовки кеды',
+  sneakers: 'high_tops sneaker trainer running_shoe turnschuh スニーカー 运动鞋 운동화 кроссовки кеды',
   boots: 'boot *stiefel laars laarzen *støvle stövlar çizme ブーツ 靴子 부츠 сапоги ботинки kozaki',
   ankle_boots: 'ankle_boot chelsea_boot bootie *stiefelette botki',
   heels: 'heels pumps stiletto パンプス 高跟鞋',

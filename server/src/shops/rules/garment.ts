@@ -34,8 +34,7 @@ const UNSPACED = new RegExp(
 const lookUp = (word: string): Word | undefined =>
   WORDS.get(word) ??
   WORDS.get(word.replace(/s$|^ال/, '')) ??
-  WORDS.get(word.replace(/es$|(?<=.{4})(en|er|e)$/, '')) ??
-  WORDS.get(COMPOUND_END.exec(word)?.[1] ?? '');
+  WORDS.get(word.replace(/es$|(?<=.{4})(en|er|e)$/, ''));
 
 /** The thing that a name is about, passing over the things that merely describe it. */
 function headOf(name: string): Meaning | undefined {
@@ -43,13 +42,10 @@ function headOf(name: string): Meaning | undefined {
   const found: Word[] = [];
   for (let at = 0; at < tokens.length; at++) {
     const phrase = tokens[at + 1] ? lookUp(`${tokens[at]}_${tokens[at + 1]}`) : undefined;
-    const word =
-      phrase && (phrase !== lookUp(tokens[at + 1]!) || WORDS.has(`${tokens[at]}_${tokens[at + 1]}`))
-        ? phrase
-        : lookUp(tokens[at]!);
+    const word = phrase ?? lookUp(tokens[at]!) ?? WORDS.get(COMPOUND_END.exec(tokens[at]!)?.[1] ?? '');
     if (word?.leads && at === 0) return word.meaning;
     if (word && word.meaning !== 'noise') found.push(word);
-    if (word && word === phrase) at++;
+    if (phrase) at++;
   }
   return (found.findLast((word) => !word.leads) ?? found[0])?.meaning;
 }

@@ -11,6 +11,7 @@ export interface Pricing {
   currency?: string;
 }
 
+const NONE = /^(-|n\/?a|null|none|nan|\p{Sc}|[a-z]{3})$/iu;
 const IN_UTC = { zone: 'utc', locale: 'en' };
 const DAY_FORMATS = [
   'y/M/d',
@@ -85,7 +86,7 @@ export function pricingOf(row: FeedRow, feed: PriceContext, now: Date): Pricing 
   if (Number(amount) === 0) return { reason: SKIP.noPrice };
 
   const beside = (text: string | undefined): ParsedPrice | Skip =>
-    parsePrice(text ?? '0', { ...context, currency });
+    parsePrice(text && !NONE.test(text) ? text : '0', { ...context, currency });
   const sale = beside(row.salePrice);
   if (isSkip(sale)) return sale;
   if (sale.currency === currency && Number(sale.amount) > 0 && comparePrices(sale.amount, amount) < 0) {

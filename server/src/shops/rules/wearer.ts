@@ -35,6 +35,8 @@ function departmentIn(text: string): Department | undefined {
   return women ? 'women' : men ? 'men' : undefined;
 }
 
+const namesAdults = (text: string): boolean => WOMEN.test(text) || MEN.test(text);
+
 const SHORT_GENDERS = new Map<string, Department>([
   ['f', 'women'],
   ['w', 'women'],
@@ -48,11 +50,11 @@ export function wearerOf(row: FeedRow): Department | 'children' | undefined {
   );
   const [title, ageGroup] = [fold(row.title ?? '').replaceAll('’', "'"), fold(row.ageGroup ?? '')];
   const isForChildren = (text: string): boolean =>
-    (CHILDREN.test(text) || CHILD_LABEL.test(text)) && !departmentIn(text);
+    (CHILDREN.test(text) || CHILD_LABEL.test(text)) && !namesAdults(text);
   const saysChildren =
     isForChildren(ageGroup) ||
     fields.some(isForChildren) ||
-    (CHILDREN.test(title) && !departmentIn(title)) ||
+    (CHILDREN.test(title) && !namesAdults(title)) ||
     CHILD_SIZE.test(fold(row.size ?? ''));
   if (saysChildren && !ageGroup.startsWith('adult')) return 'children';
   const [gender = '', productType = '', category = '', tags = ''] = fields;

@@ -19,7 +19,7 @@ export const wooCommerceCsv: Layout = {
   needs: { Type: ['type'], Name: ['name'], 'Regular price': ['regularprice'], Images: ['images'] },
   rowsOf(cells) {
     const types = (cells.get('type') ?? '').toLowerCase().split(/\s*,\s*/);
-    const [id, sku] = [firstOf(cells, 'id'), firstOf(cells, 'sku')];
+    const [id, sku] = [firstOf(cells, 'id')?.replace(/\.0$/, ''), firstOf(cells, 'sku')];
     const isHidden = isAffirmative(cells.get('published') ?? '') === false;
     const row: FeedRow = {
       id: id ?? sku,
@@ -61,7 +61,7 @@ const Names = z.array(z.object({ name: z.string() })).default([]);
 
 export const WooCommerceProduct = z.object({
   id: jsonText,
-  parent: z.number().nullish(),
+  parent: jsonText,
   name: jsonText,
   permalink: jsonText,
   is_in_stock: jsonText,
@@ -93,7 +93,7 @@ export function wooCommerceRows(product: z.infer<typeof WooCommerceProduct>): Fe
   return [
     {
       id: product.id,
-      groupId: String(product.parent || '') || product.id,
+      groupId: Number(product.parent) ? product.parent : product.id,
       title: product.name,
       brand: product.brands[0]?.name,
       link: product.permalink,

@@ -1,0 +1,162 @@
+import { gzipSync } from 'node:zlib';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { googleRow, readContent, table } from '../../../test/shops/read-products';
+import { SKIP } from '../rules/skip';
+
+const ROWS = [
+  googleRow('a', { title: 'Café "Noir" coat; long', price: '1.299,00 EUR' }),
+  googleRow('b', { title: 'Silk scarf', price: '19,90 EUR' }),
+];
+const CLEAN = table(ROWS);
+const xmlItem = (row: Record<string, string>) =>
+  Object.entries(row)
+    .map(([name, value]) => `<g:${name}><![CDATA[${value}]]></g:${name}>`)
+    .join('');
+const RSS = `<rss xmlns:g="http://base.google.com/ns/1.0"><channel><title>Shop</title>${ROWS.map(
+  (row) => `<item><g:shipping><g:price>4.00 EUR</g:price></g:shipping>${xmlItem(row)}</item>`,
+).join('')}</channel></rss>`;
+const ATOM = `<feed>${ROWS.map(({ link, ...row }) => `<entry><id>urn:1</id><link rel="self" href="x"/><link href="${link}"/>${xmlItem(row)}</entry>`).join('')}</feed>`;
+
+test.each(
+  Object.entries({
+    tabs: CLEAN,
+    commas: table(ROWS, ','),
+    semicolons: `sep=;\r\n${table(ROWS, ';')}`,
+    pipes: table(ROWS, '|'),
+    'a title, empty rows and a total': `Export, "June\n\n${CLEAN.replaceAll('\n', '\r\n\t\t\r\n')}Total\t\t\t\t1318.90\t\n`,
+    'other headings': CLEAN.replace('image_link', ' Image Link ').replace('price', 'g:PRICE'),
+    'UTF-16': Buffer.from(`\ufeff${CLEAN}`, 'utf16le'),
+    gzip: gzipSync(CLEAN),
+    RSS,
+    'Latin-1 RSS': Buffer.from(`<?xml version="1.0" encoding="ISO-8859-1"?>${RSS}`, 'latin1'),
+    ATOM,
+    JSON: JSON.stringify({ items: ROWS }),
+    'JSON lines': ROWS.map((row) => JSON.stringify(row)).join('\n'),
+  }),
+)('reads the same products from %s', async (_name, content) => {
+  expect(
+    (await readContent(content)).map(({ productId, title, price, currency, url, skip }) => [
+      productId,
+      title,
+      price,
+      currency,
+      url,
+      skip,
+    ]),
+  ).toEqual([
+    ['a', 'Café "Noir" coat; long', '1299.00', 'EUR', 'https://shop.example/a', undefined],
+    ['b', 'Silk scarf', '19.90', 'EUR', 'https://shop.example/b', undefined],
+  ]);
+});
+
+test('keeps any title whole under any separator', async () => {
+  const word = fc.string({ unit: fc.constantFrom(...'aé字"\',;|<>\\'), minLength: 1 });
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(word, { minLength: 1, maxLength: 4 }),
+      fc.constantFrom(...'\t,;|'),
+      async (titles, delimiter) => {
+        const products = await readContent(
+          table(
+            titles.map((title, id) => googleRow(`p${id}`, { title })),
+            delimiter,
+          ),
+        );
+        expect(products.map(({ title }) => title)).toEqual(titles);
+      },
+    ),
+    { seed: 1, numRuns: 40 },
+  );
+});
+
+test('merges sizes into one product a colour, in whatever order they come', async () => {
+  const size = (id: string, color: string, size: string, fields = {}) =>
+    googleRow(id, { item_group_id: 'shirt', title: `Linen shirt - ${size}`, color, size, ...fields });
+  const rows = [
+    size('1', 'Red', 'S', { price: '10.00 EUR', availability: 'out of stock' }),
+    size('2', 'Red', 'M', { price: '35.00 EUR' }),
+    size('3', 'red', 'L'),
+    size('4', 'Blue', 'M'),
+    googleRow('5', { title: 'Belt' }),
+  ];
+  await fc.assert(
+    fc.asyncProperty(fc.shuffledSubarray(rows, { minLength: rows.length }), async (shuffled) => {
+      const products = await readContent(table(shuffled));
+      expect(products.map(({ productId, price, sizes }) => [productId, price, sizes.sort()]).sort()).toEqual([
+        ['2', '35.00', ['L', 'M']],
+        ['4', '40.00', ['M']],
+        ['5', '40.00', []],
+      ]);
+      expect(products.find(({ productId }) => productId === '2')?.title).toBe('Linen shirt');
+    }),
+    { seed: 1, numRuns: 20 },
+  );
+});
+
+test('keeps apart two pictures that share a colour name', async () => {
+  const rows = ['a.png?v=1', 'a.png?v=2'].map((image_link, id) =>
+    googleRow(`${id}`, { item_group_id: 'shirt', color: 'Blue', image_link }),
+  );
+  expect(await readContent(table(rows))).toHaveLength(2);
+});
+
+test.each([
+  [{ link: 'http://shop.example/a' }, SKIP.insecureLink],
+  [{ link: 'javascript:void(0)' }, SKIP.insecureLink],
+  [{ link: '/a' }, SKIP.noLink],
+  [{ price: '0.00 EUR' }, SKIP.noPrice],
+  [{ price: '40.00' }, SKIP.noCurrency],
+  [{ availability: 'discontinued' }, SKIP.soldOut],
+  [{ availability: 'ask' }, SKIP.badAvailability],
+  [{ image_link: '' }, SKIP.noPicture],
+])('says why %j is skipped', async (fields, reason) => {
+  expect((await readContent(table([googleRow('a', fields)])))[0].skip?.reason).toBe(reason);
+});
+
+test('skips a row whose decimal comma split it, and text in an unnamed encoding', async () => {
+  expect(
+    (await readContent('title,link,image_link,price\nCoat,https://shop.example/a,a.png,129,90 EUR\n'))[0].skip
+      ?.reason,
+  ).toBe(SKIP.malformed);
+  expect((await readContent(Buffer.from(CLEAN, 'latin1')))[0].skip?.reason).toBe(SKIP.encoding);
+  expect((await readContent(Buffer.from(CLEAN, 'latin1'), { encoding: 'windows-1252' }))[0].title).toMatch(
+    /^Café/,
+  );
+});
+
+test('names what an unknown layout lacks, and reads it through a mapping', async () => {
+  const content = 'Artikel;Preis;link;image\nWollmantel;129,90;https://shop.example/a;a.png\n';
+  await expect(readContent(content)).rejects.toThrow(
+    'lacks title, price. It has: Artikel, Preis, link, image',
+  );
+  await expect(readContent('<all><item><artikel>Mantel</artikel></item></all>')).rejects.toThrow(
+    'lacks title, price, link, picture',
+  );
+  expect(
+    await readContent(content, { mapping: { title: 'Artikel', price: 'preis' }, currency: 'EUR' }),
+  ).toMatchObject([{ title: 'Wollmantel', price: '129.90', type: 'coat', skip: undefined }]);
+});
+
+describe('a feed that is not whole', () => {
+  test.each(
+    Object.entries({ RSS: Buffer.from(RSS), JSON: Buffer.from(JSON.stringify(ROWS)), gzip: gzipSync(CLEAN) }),
+  )('is refused wherever %s is cut', async (_name, bytes) => {
+    await fc.assert(
+      fc.asyncProperty(fc.nat(bytes.length - 2), async (length) => {
+        await expect(readContent(bytes.subarray(0, length))).rejects.toThrow(/cut off|empty|lacks/);
+      }),
+      { seed: 1, numRuns: 40 },
+    );
+  });
+
+  test('is refused when a table stops within a row or a quote', async () => {
+    await expect(readContent(CLEAN.slice(0, -20))).rejects.toThrow('cut off');
+    await expect(readContent(`${CLEAN}c\t"Long`)).rejects.toThrow('cut off');
+  });
+
+  test('is refused when it nests too deeply', async () => {
+    await expect(readContent('<a>'.repeat(100_000))).rejects.toThrow('nested');
+    await expect(readContent('{"a":'.repeat(100_000))).rejects.toThrow('nested');
+  });
+});
