@@ -5,6 +5,7 @@ import { notificationsFeature } from './notifications';
 import { picturesFeature } from './pictures';
 import type { Platform } from './platform';
 import { shopsFeature } from './shops';
+import { scansFeature } from './scans';
 import { syncFeature } from './sync';
 import { trendsFeature } from './trends';
 
@@ -22,6 +23,7 @@ export async function composeFeatures(platform: Platform): Promise<Feature[]> {
   const { notify } = add(notificationsFeature(platform));
   add(shopsFeature(platform));
   add(trendsFeature(platform, { notify }));
+  add(scansFeature(platform, { notify }));
   add(syncFeature(platform));
   add(picturesFeature(platform));
   add(backupFeature(platform));

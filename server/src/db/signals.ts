@@ -3,6 +3,11 @@ import { sql } from 'drizzle-orm';
 import { SIGNAL_CHANNEL } from './connection';
 import type { Db } from './index';
 
+/** Send it when something of a user's changes outside a request of theirs. */
+export const userTopic = (userId: string): string => `user:${userId}`;
+
+const ANY = Symbol('any');
+
 /** Wakes whoever waits on a topic, in any process. A signal can be lost, so waiters also look on a timer. */
 export class Signals {
   private readonly emitter = new EventEmitter().setMaxListeners(0);
@@ -14,7 +19,13 @@ export class Signals {
 
   /** Wakes this process's waiters alone. */
   deliver(topic: string): void {
+    this.emitter.emit(ANY, topic);
     this.emitter.emit(topic);
+  }
+
+  onUserChanged(listener: (userId: string) => void): void {
+    const prefix = userTopic('');
+    this.emitter.on(ANY, (topic: string) => topic.startsWith(prefix) && listener(topic.slice(prefix.length)));
   }
 
   /** Asks `look` now, after each signal and every `everyMs`, until it answers or `stop` aborts. */

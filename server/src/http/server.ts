@@ -5,12 +5,14 @@ import type { ErrorBody } from '@outfit/contract';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Service } from '../service';
-import { createApi } from './api';
+
 import { ApiError, toApiError } from './api-error';
+import { createApi } from './create-api';
 import { serveHealth } from './health';
 import { parseJsonBodies } from './json-body';
 import { observeRequests } from './metrics';
 import { serveOpenApi } from './openapi';
+import { RecentAnswers } from './recent-answers';
 import { UPLOAD_LIMITS } from './upload';
 import { serveWebApp } from './web-app';
 
@@ -73,7 +75,9 @@ export async function createHttpServer({ platform, features, isReady }: Service)
   await serveWebApp(fastify, settings.WEB_DIR);
 
   const accounts = features.find((feature) => feature.authenticate);
-  const api = createApi(fastify, async (token) => accounts?.authenticate?.(token));
+  const recent = new RecentAnswers(platform.database.embedded);
+  platform.signals.onUserChanged((userId) => recent.forget(userId));
+  const api = createApi(fastify, async (token) => accounts?.authenticate?.(token), recent);
   serveHealth(api, platform, isReady);
   for (const feature of features) feature.routes?.(api);
   return fastify;

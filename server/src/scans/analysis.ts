@@ -12,7 +12,7 @@ import { findScan, isItemOf, lockScan, reviseScan, type ScanKey, type ScanRow } 
 import { readShopper, type Shopper } from './shopper';
 import { scanItems } from './tables';
 
-export interface EndedScan {
+interface EndedScan {
   userId: string;
   scanId: string;
   itemCount: number;

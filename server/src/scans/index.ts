@@ -1,8 +1,9 @@
 import { SCAN_TIMEOUT_MS, type ScanResult } from '@outfit/contract';
 import type { Feature } from '../feature';
+import type { Notify } from '../notifications';
 import type { Platform } from '../platform';
 import { createWeb } from '../web';
-import { type EndedScan, runScan, scanEndedJob, scanJob } from './analysis';
+import { runScan, scanEndedJob, scanJob } from './analysis';
 import { scanTask } from './command';
 import { startScan } from './intake';
 import { awaitScan, exportScans } from './reading';
@@ -14,16 +15,15 @@ export interface Scans extends Feature {
   scanAndWait(userId: string, bytes: Uint8Array): Promise<ScanResult>;
 }
 
-export function scansFeature(
-  platform: Platform,
-  { onScanEnded }: { onScanEnded?(scan: EndedScan): Promise<void> },
-): Scans {
+export function scansFeature(platform: Platform, { notify }: { notify: Notify }): Scans {
   const web = createWeb();
   return {
     routes: (api) => scanRoutes(api, platform, web),
     jobs: [
       scanJob.handle((key, _stopping, isLastTry) => runScan(platform, key, isLastTry)),
-      scanEndedJob.handle(async (scan) => onScanEnded?.(scan)),
+      scanEndedJob.handle(
+        async ({ userId, ...scan }) => void (await notify(userId, { category: 'scanReady', ...scan })),
+      ),
     ],
     tasks: [
       {

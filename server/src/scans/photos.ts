@@ -1,16 +1,14 @@
 import { createHash } from 'node:crypto';
-import sharp from 'sharp';
 import { type FileStore, userKey } from '../files';
 import type { Picture } from '../http/api';
 import { ApiError } from '../http/api-error';
 import type { Platform } from '../platform';
+import { cropPhoto } from '../vision/photo/crop';
 import { preparePhoto } from '../vision/photo/decode';
-import { regionOf } from '../vision/photo/pixels';
 import { findItem, type StoredItem } from './items';
 import { requireScan, type ScanKey } from './rows';
 
 const THUMBNAIL_SIDE = 400;
-const CROP_SIDE = 640;
 
 type StoredPhoto = ScanKey & { imageHash: string };
 
@@ -57,10 +55,7 @@ export async function itemPicture(
   style: 'cutout' | 'crop',
 ): Promise<Picture> {
   const { jpeg, item } = await itemInPhoto(platform, userId, scanId, itemId);
-  if (style === 'cutout') return { type: 'image/webp', bytes: await platform.vision.cutOut(jpeg, item) };
-  const photo = sharp(jpeg);
-  const crop = photo
-    .extract(regionOf(item.box, await photo.metadata()))
-    .resize(CROP_SIDE, CROP_SIDE, { fit: 'inside', withoutEnlargement: true });
-  return { type: 'image/jpeg', bytes: await crop.jpeg({ quality: 85 }).toBuffer() };
+  return style === 'crop'
+    ? { type: 'image/jpeg', bytes: await cropPhoto(jpeg, item.box) }
+    : { type: 'image/webp', bytes: await platform.vision.cutOut(jpeg, item) };
 }

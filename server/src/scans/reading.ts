@@ -10,11 +10,12 @@ import {
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../db';
+import { userTopic } from '../db/signals';
 import { ApiError } from '../http/api-error';
 import { type Match, offersFor } from '../offers';
 import type { Platform } from '../platform';
 import type { MatchedItem } from './items';
-import { asOfNow, isItemOf, requireScan, type ScanKey, type ScanRow, topicOf } from './rows';
+import { asOfNow, isItemOf, requireScan, type ScanKey, type ScanRow } from './rows';
 import { readShopper, type Shopper } from './shopper';
 import { scanItems, scans } from './tables';
 
@@ -83,7 +84,7 @@ export async function awaitScan(
   stop: AbortSignal,
 ): Promise<ScanResult> {
   const look = async (): Promise<ScanRow | undefined> => [await requireScan(db, key)].find(wanted);
-  const scan = await signals.waitFor(topicOf(key), look, { everyMs: LOOK_AGAIN_MS, stop });
+  const scan = await signals.waitFor(userTopic(key.userId), look, { everyMs: LOOK_AGAIN_MS, stop });
   return withItems(db, scan ?? (await requireScan(db, key)));
 }
 

@@ -46,10 +46,13 @@ export function scanRoutes(api: Api, platform: Platform, web: Web): void {
   api.route(deleteScan, ({ userId, params }) => removeScan(platform, { ...params, userId }));
 
   api.route(listScans, ({ userId, query }) => pageOfScans(db, userId, query));
-  api.route(getScan, ({ userId, params: { id }, query: { after }, wait }) =>
-    after === undefined
-      ? readScan(db, userId, id)
-      : awaitScan(platform, { userId, id }, ({ revision }) => revision > after, wait(LONGEST_WAIT_MS)),
+  api.route(
+    getScan,
+    ({ userId, params: { id }, query: { after }, wait }) =>
+      after === undefined
+        ? readScan(db, userId, id)
+        : awaitScan(platform, { userId, id }, ({ revision }) => revision > after, wait(LONGEST_WAIT_MS)),
+    { waitsWith: 'after' },
   );
   api.route(getScanPhoto, ({ userId, params, query }) =>
     scanPicture(platform, { ...params, userId }, query.size),

@@ -1,7 +1,7 @@
 import { type ErrorCode, SCAN_TIMEOUT_MS, type ScanStatus } from '@outfit/contract';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../db';
-import type { Signals } from '../db/signals';
+import { type Signals, userTopic } from '../db/signals';
 import { ApiError } from '../http/api-error';
 import { scanItems, scans } from './tables';
 
@@ -17,8 +17,6 @@ export const isScan = ({ userId, id }: ScanKey): SQL => and(eq(scans.userId, use
 
 export const isItemOf = ({ userId, id }: ScanKey): SQL =>
   and(eq(scanItems.userId, userId), eq(scanItems.scanId, id))!;
-
-export const topicOf = ({ id }: ScanKey): string => `scan:${id}`;
 
 export const startedOverMsAgo = (ms: number): SQL =>
   sql`${scans.startedAt} < now() - ${ms} * interval '1 millisecond'`;
@@ -57,5 +55,5 @@ export async function reviseScan(
     .update(scans)
     .set({ errorCode: null, ...change, revision: scan.revision + 1 })
     .where(isScan(scan));
-  await signals.send(tx, topicOf(scan));
+  await signals.send(tx, userTopic(scan.userId));
 }

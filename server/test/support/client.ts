@@ -49,11 +49,13 @@ export function createClient(url: string, accessToken?: string): Client {
   return { send, call };
 }
 
+export const newAddress = () => `${randomUUID().replace(/\d/g, 'x')}@example.com`;
+
 /** Signs in by e-mail, as a user does. `readCode` finds the code on the server's terminal or in its mail. */
 export async function signInByEmail(
   url: string,
   readCode: (email: string) => Promise<string>,
-  email = `${randomUUID().replace(/\d/g, 'x')}@example.com`,
+  email = newAddress(),
 ): Promise<TestUser> {
   const post = async (path: string, body: object) => {
     const headers = { 'content-type': 'application/json' };

@@ -1,10 +1,12 @@
+import { startSession } from '../../src/accounts/sessions';
+import { userOfAddress } from '../../src/accounts/users';
 import { createHttpServer } from '../../src/http/server';
 import type { Platform } from '../../src/platform';
 import { openService, type Service } from '../../src/service';
 import type { Environment } from '../../src/settings';
 import type { Task } from '../../src/task';
-import { type Client, codeIn, createClient, signInByEmail, type TestUser } from './client';
-import { testStorage } from './database';
+import { type Client, codeIn, createClient, newAddress, signInByEmail, type TestUser } from './client';
+import { embeddedStorage, testStorage } from './database';
 
 export interface TestServer {
   url: string;
@@ -24,8 +26,8 @@ export interface TestServer {
  * The real server in this process, with its jobs running. The models load when first used;
  * `service.prepare()` does all that `serve` does before it is ready, the sample shop included.
  */
-export async function startTestServer(env: Environment = {}): Promise<TestServer> {
-  const storage = await testStorage();
+export async function startTestServer(env: Environment = {}, { embedded = false } = {}): Promise<TestServer> {
+  const storage = await (embedded ? embeddedStorage() : testStorage());
   const printed: string[] = [];
   const service = await openService({ ...storage.env, ...env }, (line) => printed.push(line));
   const http = await createHttpServer(service);
@@ -38,7 +40,13 @@ export async function startTestServer(env: Environment = {}): Promise<TestServer
     platform: service.platform,
     printed,
     anonymous: createClient(url),
-    signIn: (email) => signInByEmail(url, async (address) => codeIn(printed, address) ?? '', email),
+    async signIn(email = newAddress()) {
+      const { db, database } = service.platform;
+      if (database.embedded) return signInByEmail(url, async () => codeIn(printed, email) ?? '', email);
+      // With PostgreSQL, codes go only by mail.
+      const session = await startSession(db, await userOfAddress(db, email));
+      return { ...session, email, ...createClient(url, session.accessToken) };
+    },
     async runTask(task, input) {
       const lines: string[] = [];
       const terminal = {
