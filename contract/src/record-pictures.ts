@@ -29,5 +29,6 @@ export function withPictures<T extends AnyRecord>(record: T, replacements: Map<s
     };
   }
   if (!('category' in record)) return record;
-  return withOffer(record.imageUrl ? { ...record, imageUrl: replaced(record.imageUrl) } : record);
+  const item: Records['wardrobe'] = withOffer(record);
+  return { ...record, ...item, ...(item.imageUrl && { imageUrl: replaced(item.imageUrl) }) };
 }

@@ -61,7 +61,7 @@ export function PlannerScreen(): ReactElement {
       }
     >
       <View style={styles.controls}>
-        <Segments
+        <Segments<(typeof VIEWS)[number]>
           label={t('tabs.planner')}
           options={VIEWS}
           value={view}

@@ -11,10 +11,19 @@ interface Props<T> {
   tileWidth: number;
   heightAt(width: number): number;
   empty?: ReactElement;
+  onEndReached?(): void;
 }
 
 /** Rows of a known height, so that only those near the window are drawn, however many there are. */
-export function TileGrid<T>({ tiles, keyOf, render, tileWidth, heightAt, empty }: Props<T>): ReactElement {
+export function TileGrid<T>({
+  tiles,
+  keyOf,
+  render,
+  tileWidth,
+  heightAt,
+  onEndReached,
+  empty,
+}: Props<T>): ReactElement {
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState<number>();
   const room = (measured || Math.min(window.width, COLUMN_WIDTH)) - 2 * space.edge + space.md;
@@ -54,6 +63,7 @@ export function TileGrid<T>({ tiles, keyOf, render, tileWidth, heightAt, empty }
       showsVerticalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      onEndReached={onEndReached}
       ListEmptyComponent={empty}
       contentContainerStyle={styles.content}
     />

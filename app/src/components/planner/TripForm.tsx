@@ -30,7 +30,7 @@ const TripValues = z
 
 export function TripForm({ onPacked }: { onPacked(trip: Trip): void }): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm<z.infer<typeof TripValues>>({
     resolver: zodResolver(TripValues),
     defaultValues: {
       city: '',
