@@ -33,12 +33,12 @@ export const News = z.discriminatedUnion('category', [
 ]);
 export type News = z.infer<typeof News>;
 
-export interface Wording {
+export interface NotificationWords {
   title: string;
   body: string;
 }
 
-export function wordNews(news: News, t: Translate, language: Language): Wording {
+export function wordNews(news: News, t: Translate, language: Language): NotificationWords {
   const title = t(`notifications.${news.category}.title`);
   if (news.category === 'trends') return { title, body: trendTitle(news.trendId, t, language) };
   return {

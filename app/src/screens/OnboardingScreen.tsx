@@ -34,7 +34,7 @@ export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const { fields, validate, save } = useProfileForm();
   const [step, setStep] = useState(0);
-  const { name, Fields } = STEPS[step];
+  const { name, Fields } = STEPS[step]!;
   const last = step === STEPS.length - 1;
 
   async function goOn(): Promise<void> {

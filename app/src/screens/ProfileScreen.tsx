@@ -1,5 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
@@ -9,27 +8,19 @@ import { FitFields } from '../components/profile/FitFields';
 import { StyleFields } from '../components/profile/StyleFields';
 import { useProfileForm } from '../components/profile/useProfileForm';
 import type { ScreenProps } from '../navigation/types';
-import { confirm, showToast } from '../services/prompts';
+import { showToast } from '../services/prompts';
+import { useLeaveGuard } from '../utils/useLeaveGuard';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation();
   const { fields, edited, validate, save } = useProfileForm();
-  const saved = useRef(false);
-
-  usePreventRemove(edited, async ({ data }) => {
-    const question = {
-      title: t('common.discardChanges'),
-      confirmLabel: t('common.discard'),
-      destructive: true,
-    };
-    if (saved.current || (await confirm(question))) navigation.dispatch(data.action);
-  });
+  const allowLeaving = useLeaveGuard(edited);
 
   async function saveAndLeave(): Promise<void> {
     // The field at fault may be scrolled out of sight.
     if (!(await validate())) return showToast(t('profile.check'));
     save();
-    saved.current = true;
+    allowLeaving();
     navigation.goBack();
   }
 

@@ -69,7 +69,7 @@ const JEANS = (
 const BAG = (
   <Mirrored x={60} y={218}>
     <Path d="M0 0Q13 0 14 17" fill="none" stroke={burgundy} strokeWidth={2.6} />
-    <Path d="M-.3 15H23Q26 15 26.500 19L29 41Q29 46 24 46H-.3Z" fill={burgundy} />
+    <Path d="M-.3 15H23Q26 15 26.5 19L29 41Q29 46 24 46H-.3Z" fill={burgundy} />
     <Path d="M0 33Q20 33 26 22" fill="none" stroke={white} strokeOpacity={0.25} />
     <Circle cx={0} cy={33} r={2.8} fill={camel} />
   </Mirrored>

@@ -17,8 +17,8 @@ export function Figure({ bodyType }: { bodyType: BodyType }): ReactElement {
   const colors = useColors();
   const { shoulders, waist, hips } = SHAPES[bodyType];
   const side = (sign: number): string => {
-    const [neck, top, middle, low] = [4.5, shoulders, waist, hips].map((width) => sign * width);
-    return `M0 4H${neck}Q${neck} 10 ${neck * 1.6} 11.500Q${top} 13 ${top} 19C${top} 28 ${middle} 30 ${middle} 39C${middle} 47 ${low} 49 ${low} 59Q${low} 64 ${low * 0.92} 65H0Z`;
+    const [neck, top, middle, low] = [sign * 4.5, sign * shoulders, sign * waist, sign * hips];
+    return `M0 4H${neck}Q${neck} 10 ${neck * 1.6} 11.5Q${top} 13 ${top} 19C${top} 28 ${middle} 30 ${middle} 39C${middle} 47 ${low} 49 ${low} 59Q${low} 64 ${low * 0.92} 65H0Z`;
   };
   return (
     <Svg aria-hidden width={56} height={80} viewBox="-28 0 56 80">

@@ -2,7 +2,7 @@ import { BodyType } from '@outfit/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deviceUnits } from '../../store/accountSlice';
-import { Pill, PillGroup } from '../common/Pill';
+import { Segments } from '../common/Choices';
 import { Section } from '../common/Section';
 import { ChoiceTiles } from './ChoiceTiles';
 import { Figure } from './Figure';
@@ -14,22 +14,19 @@ export function FitFields({ values, errors, change }: ProfileFieldsProps): React
   const units = values.units ?? deviceUnits();
   return (
     <>
+      <Segments
+        label={t('settings.units.title')}
+        options={['metric', 'imperial'] as const}
+        value={units}
+        nameOf={(option) => t(`settings.units.${option}`)}
+        onChange={(option) => change({ units: option })}
+      />
       <HeightField
         centimetres={values.heightCm}
         imperial={units === 'imperial'}
         invalid={Boolean(errors.heightCm)}
         onChange={(heightCm) => change({ heightCm })}
       />
-      <PillGroup>
-        {(['metric', 'imperial'] as const).map((option) => (
-          <Pill
-            key={option}
-            label={t(`settings.units.${option}`)}
-            selected={units === option}
-            onPress={() => change({ units: option })}
-          />
-        ))}
-      </PillGroup>
       <Section title={t('profile.bodyType.title')}>
         <ChoiceTiles
           options={BodyType.options}

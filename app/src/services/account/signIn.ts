@@ -28,7 +28,7 @@ export async function signInWith(provider: Provider): Promise<void> {
     authorizationEndpoint: serverAddress() + authorizePath(provider),
   });
   if (result.type === 'success') {
-    await signIn({ provider, code: result.params.code, codeVerifier: request.codeVerifier ?? '' });
+    await signIn({ provider, code: result.params.code ?? '', codeVerifier: request.codeVerifier ?? '' });
   } else if (result.type === 'error' && result.params.error !== 'access_denied') {
     throw new RequestError(ErrorCode.catch('provider_refused').parse(result.params.error));
   }

@@ -13,7 +13,7 @@ interface Sources {
   t: Translate;
 }
 
-const PLANNER_HOUR = 8;
+const PLANNER_TIME = '08:00:00';
 const WISHLIST_DAYS = 3;
 /** iOS keeps 64; the rest are scheduled as these pass. */
 const MOST_SCHEDULED = 60;
@@ -22,8 +22,8 @@ const DUE_FOR_MS = 16 * 3_600_000;
 
 /** 08:00 on that calendar date wherever the device is now. */
 function morningOf(date: string): number {
-  const [year, month, day] = date.split('-').map(Number);
-  return new Date(year, month - 1, day, PLANNER_HOUR).getTime();
+  // A time without an offset is read as local time.
+  return new Date(`${date}T${PLANNER_TIME}`).getTime();
 }
 
 /** The same time of day, also across a change of the clocks. */

@@ -1,4 +1,4 @@
-import { CalendarDate, Id, News, type Wording } from '@outfit/contract';
+import { CalendarDate, Id, News, type NotificationWords } from '@outfit/contract';
 import { z } from 'zod';
 import { navigationRef } from '../../navigation/navigationRef';
 
@@ -10,7 +10,7 @@ export const Subject = z.union([
 ]);
 export type Subject = z.infer<typeof Subject>;
 
-export interface Message extends Wording {
+export interface Message extends NotificationWords {
   key: string;
   subject: Subject;
 }
