@@ -7,7 +7,9 @@ import { Provider } from 'react-redux';
 import { ConfirmHost } from './src/components/common/ConfirmHost';
 import { DirectionView } from './src/components/common/DirectionView';
 import { ToastHost } from './src/components/common/ToastHost';
+import { DropTarget } from './src/components/scan/DropTarget';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { receiveShares } from './src/services/shares';
 import { startApp } from './src/services/startApp';
 import { createStore } from './src/store';
 import { fontFiles, themedStyles } from './src/styles/theme';
@@ -20,7 +22,11 @@ export function App(): ReactElement | null {
 
   useEffect(() => {
     const stopping = startApp(store).finally(() => setStarted(true));
-    return () => void stopping.then((stop) => stop());
+    const stopShares = receiveShares(store, stopping);
+    return () => {
+      stopShares();
+      void stopping.then((stop) => stop());
+    };
   }, [store]);
 
   if (!started || !(fontsLoaded || fontError)) return null;
@@ -31,6 +37,7 @@ export function App(): ReactElement | null {
           <DirectionView style={styles.page}>
             <StatusBar style="auto" />
             <RootNavigator />
+            <DropTarget />
             <ConfirmHost />
             <ToastHost />
           </DirectionView>

@@ -5,15 +5,23 @@ import { request } from './api';
 // Documents rather than the cache folder, which the system may empty while the user is offline.
 const folder = (): Directory => new Directory(Paths.document, 'pictures');
 
+const fileOf = async (path: string): Promise<File> =>
+  new File(folder(), await digestStringAsync(CryptoDigestAlgorithm.SHA256, path));
+
 /** A local address for a picture on our server, fetched once and then readable offline. */
 export async function keepPicture(path: string): Promise<string> {
-  const file = new File(folder(), await digestStringAsync(CryptoDigestAlgorithm.SHA256, path));
+  const file = await fileOf(path);
   if (!file.exists) {
     const bytes = await request<ArrayBuffer>({ url: path, responseType: 'arraybuffer' });
     folder().create({ idempotent: true });
     file.write(new Uint8Array(bytes));
   }
   return file.uri;
+}
+
+export async function forgetPicture(path: string): Promise<void> {
+  const file = await fileOf(path);
+  if (file.exists) file.delete();
 }
 
 export async function forgetPictures(): Promise<void> {

@@ -1,4 +1,4 @@
-import { clear, createStore, get, set } from 'idb-keyval';
+import { clear, createStore, del, get, set } from 'idb-keyval';
 import { request } from './api';
 
 const kept = createStore('outfit-finder-pictures', 'pictures');
@@ -18,6 +18,8 @@ export async function keepPicture(path: string): Promise<string> {
   addresses.set(path, address);
   return address;
 }
+
+export const forgetPicture = (path: string): Promise<void> => del(path, kept);
 
 export async function forgetPictures(): Promise<void> {
   addresses.forEach((address) => URL.revokeObjectURL(address));

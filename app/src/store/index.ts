@@ -9,8 +9,9 @@ import {
 import { accountSlice } from './accountSlice';
 import { accountClosed, deviceSlice } from './deviceSlice';
 import { recordsSlice } from './records/slice';
+import { scansSlice } from './scans/slice';
 
-const slices = combineSlices(deviceSlice, recordsSlice, accountSlice);
+const slices = combineSlices(deviceSlice, scansSlice, recordsSlice, accountSlice);
 
 export type RootState = ReturnType<typeof slices>;
 export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;

@@ -1,3 +1,4 @@
+import chat from './chat.json';
 import common from './common.json';
 import errors from './errors.json';
 import garments from './garments.json';
@@ -18,6 +19,7 @@ import wardrobe from './wardrobe.json';
 import weather from './weather.json';
 
 export default {
+  chat,
   common,
   errors,
   garments,

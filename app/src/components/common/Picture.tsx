@@ -13,7 +13,8 @@ interface Props extends Omit<ImageProps, 'source'> {
 
 const ON_THIS_DEVICE = /^(blob|data|file|content):/;
 
-export function Picture({ uri, label = '', contentFit = 'contain', ...props }: Props): ReactElement {
+/** The picture's address on this device, once it is here. */
+export function useKeptPicture(uri: Props['uri']): string | undefined {
   const online = useAppSelector(selectOnline);
   const [kept, setKept] = useState<{ path: string; address: string }>();
   const path = uri?.startsWith('/') ? uri : undefined;
@@ -30,7 +31,11 @@ export function Picture({ uri, label = '', contentFit = 'contain', ...props }: P
   }, [path, online]);
 
   const local = uri && ON_THIS_DEVICE.test(uri) ? uri : undefined;
-  const source = kept && kept.path === path ? kept.address : local;
+  return kept && kept.path === path ? kept.address : local;
+}
+
+export function Picture({ uri, label = '', contentFit = 'contain', ...props }: Props): ReactElement {
+  const source = useKeptPicture(uri);
   return (
     <Image
       {...props}

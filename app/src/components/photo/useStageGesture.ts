@@ -1,0 +1,87 @@
+import { useEffect, useState } from 'react';
+import {
+  Gesture,
+  type ComposedGesture,
+  type PanGesture,
+  type PinchGesture,
+} from 'react-native-gesture-handler';
+import { createSignal } from '../../utils/signal';
+import { placeIn, zoomHolding, type Point } from './geometry';
+import type { Viewport } from './useViewport';
+
+export interface DragSession {
+  move(finger: Point): void;
+  end?(completed: boolean): void;
+}
+
+/** Replaces dragging the photo around with one finger. */
+export type DragStarter = (start: Point) => DragSession;
+
+interface Stage {
+  viewport: Viewport;
+  onDrag?: DragStarter;
+}
+
+export interface StageGesture {
+  gesture(dragEnabled: boolean): ComposedGesture;
+  /** Browsers send a click at the end of a drag. */
+  justMoved(): boolean;
+}
+
+const CLICK_AFTER_DRAG_MS = 200;
+
+function createStageGesture(current: () => Stage): StageGesture {
+  let movedAt = 0;
+  let start: Point;
+  let session: DragSession | undefined;
+  let pinched: ((finger: Point, factor: number) => void) | undefined;
+
+  function hold(at: Point): (finger: Point, factor?: number) => void {
+    const { stage, aspect, zoom, photo, setZoom } = current().viewport;
+    const held = placeIn(photo, at);
+    return (finger, factor = 1) => setZoom(zoomHolding(stage, aspect, zoom.scale * factor, held, finger));
+  }
+
+  function endDrag(completed: boolean): void {
+    session?.end?.(completed);
+    session = undefined;
+    movedAt = Date.now();
+  }
+
+  const pinch = (): PinchGesture =>
+    Gesture.Pinch()
+      .runOnJS(true)
+      .onStart(({ focalX: x, focalY: y }) => {
+        endDrag(false);
+        pinched = hold({ x, y });
+      })
+      .onUpdate(({ focalX: x, focalY: y, scale, numberOfPointers }) => {
+        if (numberOfPointers > 1) pinched?.({ x, y }, scale);
+      })
+      .onEnd(() => endDrag(false));
+
+  const drag = (): PanGesture =>
+    Gesture.Pan()
+      .runOnJS(true)
+      .maxPointers(1)
+      .minDistance(6)
+      .onBegin(({ x, y }) => void (start = { x, y }))
+      .onStart(() => void (session = current().onDrag?.(start) ?? { move: hold(start) }))
+      .onUpdate(({ x, y }) => session?.move({ x, y }))
+      .onEnd(({ x, y }, completed) => {
+        if (completed) session?.move({ x, y });
+        endDrag(completed);
+      });
+
+  return {
+    gesture: (dragEnabled) => Gesture.Simultaneous(pinch(), drag().enabled(dragEnabled)),
+    justMoved: () => Date.now() - movedAt < CLICK_AFTER_DRAG_MS,
+  };
+}
+
+/** Two fingers zoom and move the photo; one finger moves it, or does what `onDrag` says. */
+export function useStageGesture(stage: Stage): StageGesture {
+  const [latest] = useState(() => createSignal(stage));
+  useEffect(() => latest.set(stage));
+  return useState(() => createStageGesture(latest.get))[0];
+}

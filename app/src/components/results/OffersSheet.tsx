@@ -1,0 +1,122 @@
+import {
+  arrangeOffers,
+  hasLowestPrice,
+  refineOffers,
+  type DetectedItem,
+  type Refinement,
+} from '@outfit/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { call } from '../../services/api';
+import { selectCurrency } from '../../store/accountSlice';
+import { useAppSelector } from '../../store/hooks';
+import { garmentName, selectItemsById } from '../../store/records';
+import { space } from '../../styles/theme';
+import { useRequest } from '../../utils/useRequest';
+import { Row } from '../common/Row';
+import { EmptyState, ErrorState, LoadingState } from '../common/States';
+import { AddToWardrobeButton } from '../offers/AddToWardrobeButton';
+import { OfferRow } from '../offers/OfferRow';
+import { StoreSearches } from '../offers/StoreSearches';
+import { ItemCrop, type ScanPhoto } from '../photo/ItemCrop';
+import { cheapestOffer } from './outfits';
+import { RefineForm } from './RefineForm';
+import { RefinementPills } from './RefinementPills';
+import { ScreenSheet } from './ScreenSheet';
+
+interface Props {
+  item: DetectedItem;
+  photo: ScanPhoto;
+  matching: boolean;
+  ownedAlikeId?: string;
+  onClose(): void;
+}
+
+const HEIGHT = 0.8;
+
+export function OffersSheet({ item, photo, matching, ownedAlikeId, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const currency = useAppSelector(selectCurrency);
+  const owned = useAppSelector(selectItemsById).get(ownedAlikeId ?? '');
+  const [refinement, setRefinement] = useState<Refinement>({});
+  const [refining, setRefining] = useState(false);
+  const { id: itemId, scanId: id, category } = item;
+  const isRefined = Object.values(refinement).some(Boolean);
+  const refined = useRequest(
+    useCallback(
+      async (signal) =>
+        isRefined ? call(refineOffers, { params: { id, itemId }, body: refinement }, { signal }) : undefined,
+      [id, itemId, isRefined, refinement],
+    ),
+  );
+  const offers = arrangeOffers((isRefined ? refined.data : item)?.offers ?? [], currency);
+  const name = garmentName(item);
+
+  if (refining)
+    return (
+      <ScreenSheet title={t('offers.refine')} height={HEIGHT} onClose={() => setRefining(false)}>
+        <RefineForm
+          refinement={refinement}
+          currency={cheapestOffer(item.offers, currency)?.currency ?? currency}
+          onSearch={(next) => {
+            setRefinement(next);
+            setRefining(false);
+          }}
+        />
+      </ScreenSheet>
+    );
+
+  function renderOffers(): ReactElement | ReactElement[] {
+    if (matching || (isRefined && refined.loading)) return <LoadingState />;
+    if (refined.error) return <ErrorState error={refined.error} onRetry={refined.reload} />;
+    if (offers.length === 0) return <EmptyState icon="magnify" title={t('offers.none')} />;
+    return offers.map((offer) => (
+      <OfferRow
+        key={offer.id}
+        offer={offer}
+        lowest={hasLowestPrice(offer, offers)}
+        onPress={() => navigation.navigate('ItemDetail', { offer, category, item: { ...item, offers } })}
+      />
+    ));
+  }
+
+  return (
+    <ScreenSheet
+      title={name}
+      height={HEIGHT}
+      onClose={onClose}
+      footer={!matching && <AddToWardrobeButton kind="primary" source={{ item }} />}
+    >
+      <View style={styles.head}>
+        <ItemCrop photo={photo} box={item.box} />
+        <View style={styles.pills}>
+          {!matching && (
+            <RefinementPills
+              refinement={refinement}
+              onChange={setRefinement}
+              onRefine={() => setRefining(true)}
+            />
+          )}
+        </View>
+      </View>
+      {owned && (
+        <Row
+          icon="wardrobe-outline"
+          title={t('results.ownAlike')}
+          detail={owned.name}
+          onPress={() => navigation.navigate('WardrobeItem', { id: owned.id })}
+        />
+      )}
+      {renderOffers()}
+      {!matching && <StoreSearches description={`${name} ${refinement.words ?? ''}`} />}
+    </ScreenSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  pills: { flex: 1 },
+});

@@ -1,0 +1,97 @@
+import { localDate, recreateLook, type DetectedItem } from '@outfit/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatNumber } from '../../i18n/format';
+import { call } from '../../services/api';
+import { showError, showToast } from '../../services/prompts';
+import { useAppSelector } from '../../store/hooks';
+import { selectWardrobe, syncRecords } from '../../store/records';
+import { space } from '../../styles/theme';
+import { Button } from '../common/Button';
+import { Text } from '../common/Text';
+import type { ScanPhoto } from '../photo/ItemCrop';
+import { ItemCard } from './ItemCard';
+import type { Outfit } from './outfits';
+import { WholeLookSheet } from './WholeLookSheet';
+
+interface Props {
+  scanId: string;
+  outfit: Outfit;
+  /** The person's number, where the photo has more than one outfit. */
+  number?: number;
+  photo: ScanPhoto;
+  matching: boolean;
+  ownedAlike: Map<string, string>;
+  onSelect(item: DetectedItem): void;
+}
+
+export function OutfitSection({
+  scanId,
+  outfit,
+  number,
+  photo,
+  matching,
+  ownedAlike,
+  onSelect,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const ownsClothes = useAppSelector((state) =>
+    selectWardrobe(state).some(({ status }) => status === 'owned'),
+  );
+  const [shopping, setShopping] = useState(false);
+  const [recreating, setRecreating] = useState(false);
+  const { person, items } = outfit;
+  const isLook = !matching && items.length > 1;
+
+  async function recreate(): Promise<void> {
+    setRecreating(true);
+    try {
+      await syncRecords();
+      const { look } = await call(recreateLook, {
+        params: { id: scanId },
+        body: { date: localDate(), person },
+      });
+      if (look) navigation.navigate('LookEditor', { pieces: look.pieces });
+      else showToast(t('results.cannotRecreate'));
+    } catch (error) {
+      showError(error);
+    }
+    setRecreating(false);
+  }
+
+  return (
+    <View style={styles.outfit}>
+      {number !== undefined && (
+        <Text variant="strong" role="heading" aria-level={2}>
+          {person === null ? t('results.otherPieces') : t('results.person', { number: formatNumber(number) })}
+        </Text>
+      )}
+      {items.map((item) => (
+        <ItemCard
+          key={item.id}
+          {...{ item, photo, matching }}
+          ownedAlike={ownedAlike.has(item.id)}
+          onPress={() => onSelect(item)}
+        />
+      ))}
+      {isLook && items.some(({ offers }) => offers.length > 0) && (
+        <Button icon="shopping-outline" label={t('results.wholeLook')} onPress={() => setShopping(true)} />
+      )}
+      {isLook && ownsClothes && (
+        <Button
+          kind="secondary"
+          icon="wardrobe-outline"
+          label={t('results.recreate')}
+          busy={recreating}
+          onPress={recreate}
+        />
+      )}
+      {shopping && <WholeLookSheet items={items} onClose={() => setShopping(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ outfit: { gap: space.md } });

@@ -1,0 +1,58 @@
+import type { DetectedItem } from '@outfit/contract';
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppSelector } from '../../store/hooks';
+import { selectScanResult, type ScanEntry } from '../../store/scans/slice';
+import { COLUMN_WIDTH, space } from '../../styles/theme';
+import { clamp, type Size } from '../photo/geometry';
+import type { ScanPhoto } from '../photo/ItemCrop';
+import { PhotoStage } from '../photo/PhotoStage';
+import { useViewport, type Viewport } from '../photo/useViewport';
+import { ScanSweep } from '../scan/ScanSweep';
+import { useScanPhoto } from '../scan/useScanPhoto';
+
+export interface ShownPhoto extends ScanPhoto {
+  viewport: Viewport;
+  beingRead: boolean;
+  onSize(size: Size): void;
+}
+
+const USUAL_SIZE = { width: 3, height: 4 };
+const LEAST_HEIGHT = 160;
+/** Leaves the first item in view under the photo. */
+const SHARE_OF_WINDOW = 0.54;
+
+export function useResultsPhoto(scan: ScanEntry | undefined): ShownPhoto {
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const uri = useScanPhoto(scan);
+  const result = useAppSelector((state) => scan && selectScanResult(state, scan.id));
+  const [loadedSize, onSize] = useState<Size>(USUAL_SIZE);
+  const size = result ?? loadedSize;
+  const aspect = size.width / size.height;
+  const width = Math.min(window.width, COLUMN_WIDTH) - 2 * (space.edge + Math.max(insets.left, insets.right));
+  const height = Math.round(clamp(width / aspect, LEAST_HEIGHT, window.height * SHARE_OF_WINDOW));
+  const beingRead = (scan?.status === 'uploading' || scan?.status === 'analysing') && !result?.items.length;
+  return { uri, aspect, viewport: useViewport({ width, height }, aspect), beingRead, onSize };
+}
+
+interface Props {
+  photo: ShownPhoto;
+  items?: DetectedItem[];
+  selectedId?: string;
+  onSelect?(item: DetectedItem): void;
+}
+
+export function ResultsPhoto({ photo, items = [], selectedId, onSelect }: Props): ReactElement {
+  const { viewport, uri, beingRead, onSize } = photo;
+  return (
+    <PhotoStage
+      {...{ viewport, uri, items, selectedId }}
+      onSelect={(item) => onSelect?.(item)}
+      onPhotoSize={onSize}
+    >
+      {beingRead && <ScanSweep over={viewport.visible} />}
+    </PhotoStage>
+  );
+}

@@ -1,0 +1,32 @@
+import { arrangeOffers, comparePrices, type DetectedItem, type Offer } from '@outfit/contract';
+
+export interface Outfit {
+  /** Null for the items that nobody wears. */
+  person: number | null;
+  items: DetectedItem[];
+}
+
+/** People from the left, then loose items. Garments come from head to foot, and accessories after them. */
+export function outfitsOf(items: DetectedItem[]): Outfit[] {
+  const isExtra = ({ category }: DetectedItem): number =>
+    Number(category === 'accessory' || category === 'bag');
+  const ordered = [...items].sort((a, b) => isExtra(a) - isExtra(b) || a.box.y - b.box.y);
+  return [...new Set(items.map(({ person }) => person))]
+    .sort((a, b) => (a ?? Infinity) - (b ?? Infinity))
+    .map((person) => ({ person, items: ordered.filter((item) => item.person === person) }));
+}
+
+/** Exact matches by price, then the alternatives that look most like the item. */
+export function closestFirst(offers: Offer[], currency: string | null): Offer[] {
+  const likeness = ({ matchType, similarity }: Offer): number => (matchType === 'exact' ? 2 : similarity);
+  return arrangeOffers(offers, currency).sort((a, b) => likeness(b) - likeness(a));
+}
+
+/** In the user's currency if any offer has it, since prices in two currencies cannot be compared. */
+export function cheapestOffer(offers: Offer[], currency: string | null): Offer | undefined {
+  const closest = closestFirst(offers, currency);
+  const compared = closest.some((offer) => offer.currency === currency) ? currency : closest[0]?.currency;
+  return closest
+    .filter((offer) => offer.currency === compared)
+    .sort((a, b) => comparePrices(a.price, b.price))[0];
+}
