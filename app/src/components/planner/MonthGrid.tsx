@@ -10,7 +10,7 @@ import { Touch } from '../common/Touch';
 import { CANVAS_RATIO } from '../looks/layout';
 import { LookCollage } from '../looks/LookCollage';
 import { planName } from './planName';
-import { firstWeekday } from './useCalendar';
+import { firstWeekday } from './firstWeekday';
 import { monthOf, weeksOfMonth } from './weeks';
 
 interface Props {
