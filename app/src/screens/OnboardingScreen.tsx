@@ -11,6 +11,7 @@ import { FitFields } from '../components/profile/FitFields';
 import { StyleFields } from '../components/profile/StyleFields';
 import { type ProfileFieldsProps, useProfileForm } from '../components/profile/useProfileForm';
 import { radius, space, themedStyles } from '../styles/theme';
+import { useSystemBack } from '../utils/useSystemBack';
 
 const RegionFields = (fields: ProfileFieldsProps): ReactElement => (
   <>
@@ -37,6 +38,9 @@ export function OnboardingScreen(): ReactElement {
   const { name, Fields } = STEPS[step]!;
   const last = step === STEPS.length - 1;
 
+  const stepBack = step > 0 && ((): void => setStep(step - 1));
+  useSystemBack(stepBack);
+
   async function goOn(): Promise<void> {
     if (name === 'fit' && !(await validate())) return;
     if (last) save();
@@ -47,7 +51,7 @@ export function OnboardingScreen(): ReactElement {
     <Screen
       key={name}
       scroll
-      back={step > 0 && (() => setStep(step - 1))}
+      back={stepBack}
       actions={<Button kind="plain" label={t('common.skip')} onPress={save} />}
       footer={<Button label={t(last ? 'common.done' : 'common.continue')} onPress={() => void goOn()} />}
     >

@@ -14,12 +14,16 @@ import { currentLanguage } from '../i18n';
 import { call } from '../services/api';
 import { useServerAddress } from '../services/serverAddress';
 import { space } from '../styles/theme';
+import { useSystemBack } from '../utils/useSystemBack';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const address = useServerAddress();
   const [email, setEmail] = useState('');
   const [delivery, setDelivery] = useState<'mail' | 'terminal'>();
+
+  const stepBack = (): void => setDelivery(undefined);
+  useSystemBack(delivery !== undefined && stepBack);
 
   async function sendCode(to: string): Promise<void> {
     const sent = await call(sendEmailCode, { body: { email: to, language: currentLanguage() } });
@@ -29,7 +33,7 @@ export function SignInScreen(): ReactElement {
 
   if (delivery) {
     return (
-      <Screen scroll title={t('signIn.codeTitle')} back={() => setDelivery(undefined)}>
+      <Screen scroll title={t('signIn.codeTitle')} back={stepBack}>
         <View style={styles.column}>
           <Text color="muted">{t(`signIn.sentTo.${delivery}`, { email })}</Text>
           <CodeForm email={email} onResend={() => sendCode(email)} />

@@ -3,10 +3,12 @@ import type { AppStore } from '../store';
 import { accountClosed, accountOpened } from '../store/deviceSlice';
 import { keepRecordsInStep } from '../store/records/service';
 import { keepScansMoving } from '../store/scans/service';
-import { claimDevice } from './account/deviceData';
+import { claimDevice, forgetDeviceData } from './account/deviceData';
+import { hasUnsentWork } from './account/leaving';
 import { keepPreferencesInStep } from './account/preferences';
 import { watchNetwork } from './network';
 import { keepNotificationsInStep } from './notifications';
+import { showError } from './prompts';
 import { restoreServerAddress } from './serverAddress';
 import { currentSession, onSessionChange, restoreSession } from './session';
 
@@ -31,8 +33,11 @@ export async function startApp(store: AppStore): Promise<Stop> {
   async function followSession(): Promise<void> {
     const userId = currentSession()?.userId ?? null;
     if (userId === store.getState().device.userId) return;
+    const nothingToKeep = store.getState().device.userId !== null && !hasUnsentWork(store.getState());
     stopServices();
     store.dispatch(accountClosed());
+    // The session may have been ended from elsewhere, as by deleting the account. Only unsent work is worth keeping.
+    if (nothingToKeep) await forgetDeviceData().catch(showError);
     if (!userId) return;
     await claimDevice(userId);
     stops = await Promise.all(ACCOUNT_SERVICES.map((start) => start(store, userId)));

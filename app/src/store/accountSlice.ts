@@ -1,5 +1,6 @@
 import { DEFAULT_NOTIFICATION_PREFS, editTime, type NotificationPrefs, Profile } from '@outfit/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import countryToCurrency, { type Countries } from 'country-to-currency';
 import { getLocales } from 'expo-localization';
 
 export interface Preferences {
@@ -84,7 +85,10 @@ export const accountSlice = createSlice({
 });
 
 // Browsers report neither a currency nor a system of measures, only a region.
-export const deviceCurrency = (): string | null => getLocales()[0].currencyCode;
+export function deviceCurrency(): string | null {
+  const [{ currencyCode, regionCode }] = getLocales();
+  return currencyCode ?? countryToCurrency[regionCode as Countries] ?? null;
+}
 
 export function deviceUnits(): 'metric' | 'imperial' {
   const [{ measurementSystem, regionCode }] = getLocales();

@@ -25,8 +25,10 @@ export function openMail(env: Environment): SendMail | undefined {
   const { SMTP_URL, MAIL_FROM, PUBLIC_URL } = readSettings(MailSettings, env);
   if (!SMTP_URL) return undefined;
   const url = new URL(SMTP_URL);
-  for (const [name, ms] of Object.entries(TIMEOUTS)) {
-    if (!url.searchParams.has(name)) url.searchParams.set(name, String(ms));
+  // A password never crosses a network in the clear, unless the address says requireTLS=false.
+  const requireTLS = url.password !== '' && !/^(localhost|127\.0\.0\.1|\[::1\])$/.test(url.hostname);
+  for (const [name, value] of Object.entries({ ...TIMEOUTS, requireTLS })) {
+    if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
   }
   const transport = createTransport(url.href);
   const from =

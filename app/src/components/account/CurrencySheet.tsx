@@ -1,8 +1,11 @@
+import countryToCurrency from 'country-to-currency';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CURRENCIES } from '../../data/currencies';
+
 import { formatNumber } from '../../i18n/format';
 import { ChoiceSheet, type Choosing } from './ChoiceSheet';
+
+const CURRENCIES: string[] = [...new Set(Object.values(countryToCurrency))].sort();
 
 /** Phones have no `Intl.DisplayNames`, so the name is taken from an amount. */
 const nameOf = (currency: string): string =>

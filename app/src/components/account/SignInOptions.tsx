@@ -52,6 +52,10 @@ export function SignInOptions({ initialEmail, onEmail }: Props): ReactElement {
         )}
       />
       <Button label={t('signIn.sendCode')} busy={form.formState.isSubmitting} onPress={() => void submit()} />
+      <FailureNotice
+        error={attempt.error ?? options.error}
+        onRetry={attempt.error ? attempt.retry : options.reload}
+      />
       {options.data?.providers.map((provider) => (
         <Button
           key={provider}
@@ -62,10 +66,6 @@ export function SignInOptions({ initialEmail, onEmail }: Props): ReactElement {
           onPress={() => void attempt.run(() => signInWith(provider))}
         />
       ))}
-      <FailureNotice
-        error={attempt.error ?? options.error}
-        onRetry={attempt.error ? attempt.retry : options.reload}
-      />
     </>
   );
 }

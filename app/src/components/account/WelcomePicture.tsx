@@ -1,7 +1,7 @@
 import { type Category, COLOR_SWATCHES } from '@outfit/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { radius, themedStyles, useColors } from '../../styles/theme';
 import { Badge } from '../common/Badge';
@@ -9,6 +9,8 @@ import { DirectionView } from '../common/DirectionView';
 
 const WIDTH = 360;
 const HEIGHT = 290;
+const SMALLEST_HEIGHT = 210;
+const ROOM_FOR_FORM = 440;
 const { black, brown, burgundy, camel, cream, light_blue: denim, navy, white } = COLOR_SWATCHES;
 const SEAM = {
   fill: 'none',
@@ -89,9 +91,10 @@ export function WelcomePicture(): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { t } = useTranslation();
+  const height = Math.max(SMALLEST_HEIGHT, useWindowDimensions().height - ROOM_FOR_FORM);
   return (
     <View aria-hidden style={styles.ground}>
-      <DirectionView leftToRight style={styles.canvas}>
+      <DirectionView leftToRight style={[styles.canvas, { maxWidth: (height * WIDTH) / HEIGHT }]}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
           {JACKET}
           {JEANS}

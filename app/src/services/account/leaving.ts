@@ -9,7 +9,7 @@ import { confirm } from '../prompts';
 import { currentSession, setSession } from '../session';
 import { forgetDeviceData } from './deviceData';
 
-const hasUnsentWork = (state: RootState): boolean =>
+export const hasUnsentWork = (state: RootState): boolean =>
   selectUnsentCount(state) + selectUnsentScanCount(state) > 0 ||
   Object.keys(selectUnsentPreferences(state)).length > 0;
 
