@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { tryLockFolder } from '../db/folder-lock';
-import type { Service } from '../service';
+import { openService, type Service } from '../service';
 import { type Environment, readSettings, Settings } from '../settings';
 import type { Terminal } from '../task';
 import { openDoor, readDoorSign, removeDoorSign, runThroughDoor } from './door';
@@ -24,7 +24,7 @@ async function tryHolding({ name, env, terminal }: Invocation, work: Work): Prom
   if (!DATABASE_URL && !release) return false;
   try {
     if (release) await removeDoorSign(DATA_DIR);
-    const { openService } = await import('../service');
+
     const service = await openService(env, name === 'serve' ? terminal.result : terminal.progress);
     try {
       const door = release && (await openDoor(service, name, terminal.signal));

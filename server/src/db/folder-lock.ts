@@ -2,6 +2,7 @@
 /// <reference path="./fs-native-extensions.d.ts" />
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
+// Pinned to 1.4: version 1.6 crashes Node 20 as it loads.
 import { tryLock } from 'fs-native-extensions';
 
 /**

@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { createScan, getScan, type ScanResult, type WardrobeItem } from '@outfit/contract';
+import { createScan, getScan, type ScanResult } from '@outfit/contract';
 import sharp from 'sharp';
 import type { Client } from './client';
 
@@ -21,12 +20,3 @@ export const uploadPhoto = async (user: Client, image: Uint8Array, id?: string):
 
 export const scanPhoto = async (user: Client, image: Uint8Array): Promise<ScanResult> =>
   endOfScan(user, await uploadPhoto(user, image));
-
-export const wardrobeItem = (name: string): WardrobeItem => ({
-  id: randomUUID(),
-  updatedAt: new Date().toISOString(),
-  name,
-  category: 'top',
-  color: 'navy',
-  status: 'owned',
-});
