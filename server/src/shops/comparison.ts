@@ -1,8 +1,7 @@
 import { arrangeOffers, Id, type Listing } from '@outfit/contract';
 import { and, arrayOverlaps, desc, eq, inArray, or } from 'drizzle-orm';
 import type { Db } from '../db';
-import { searchProducts } from '../offers/search';
-import { dot } from '../vision/describe/vectors';
+import { nearestProducts } from '../offers/search';
 import { offerColumns, offerFields } from './offer-fields';
 import { signaturesAgree } from './picture';
 import { priceHistory, type Product, products, shops } from './tables';
@@ -13,14 +12,8 @@ const SAME_PICTURE_COSINE = 0.9;
 const PRICE_CHANGES = 60;
 
 async function lookalikesOf(db: Db, { category, embedding }: Product): Promise<string[]> {
-  const nearest = await searchProducts(db, {
-    category,
-    embedding: Float32Array.from(embedding),
-    limit: LOOKALIKES,
-  });
-  return nearest
-    .filter(({ appearance }) => dot(appearance.embedding, embedding) >= SAME_PICTURE_COSINE)
-    .map(({ offer }) => offer.id);
+  const nearest = await nearestProducts(db, Float32Array.from(embedding), { category }, LOOKALIKES);
+  return nearest.filter(({ cosine }) => cosine >= SAME_PICTURE_COSINE).map(({ id }) => id);
 }
 
 async function historyOf(db: Db, id: string, currency: string): Promise<Listing['history']> {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Feature } from '../feature';
 import { defineJob } from '../jobs';
+import { rootCause } from '../log';
 import type { Platform } from '../platform';
 import { readSettings } from '../settings';
 import type { Terminal } from '../task';
@@ -43,7 +44,7 @@ export function shopsFeature(platform: Platform): Feature {
         if (isStillWanted) await importShop(platform, { source, acceptSmaller }, terminal);
       }).catch((error: Error) => {
         terminal.signal.throwIfAborted();
-        terminal.progress(`${name}: ${error.message}`);
+        terminal.progress(`${name}: ${(rootCause(error) as Error).message}`);
         failed.push(name);
       });
     }

@@ -82,7 +82,7 @@ export async function importShop(
   } catch (error) {
     // An import that was stopped stays unfinished, and so is taken up again.
     terminal.signal.throwIfAborted();
-    const { message } = (error instanceof ShopError ? error : rootCause(error)) as Error;
+    const { message } = rootCause(error) as Error;
     const [shop] = await db
       .update(shops)
       .set({ error: message.replaceAll('\0', ''), endedAt: new Date() })

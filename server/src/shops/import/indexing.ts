@@ -1,4 +1,5 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import { pMapIterable } from 'p-map';
 import { EMBEDDER_ID } from '../../vision/describe/types';
 import { PhotoError } from '../../vision/photo/photo-error';
@@ -13,6 +14,9 @@ import { idOf, type ImportRun, inBatches, listedOf, pictureVersionOf, readingKey
 
 type Seen = Pick<Product, 'category' | 'type' | 'embedding' | 'appearance'>;
 type Pictured = Seen & Pick<Product, 'pictureId' | 'pictureVersion' | 'pictureSignature' | 'embedderId'>;
+
+/** Those that may not have reached the database yet. The colours of one design often share a photo. */
+type RecentReadings = LRUCache<string, Promise<Seen | Skip>>;
 
 interface Indexed {
   id: string;
@@ -62,7 +66,11 @@ async function see(
   };
 }
 
-async function readPicture(run: ImportRun, product: OfferableProduct): Promise<Pictured | Skip> {
+async function readPicture(
+  run: ImportRun,
+  product: OfferableProduct,
+  unsaved: RecentReadings,
+): Promise<Pictured | Skip> {
   const found = await run.pictures.find(product.picture);
   if (isSkip(found)) return found;
   const bytes = await found.load();
@@ -70,7 +78,12 @@ async function readPicture(run: ImportRun, product: OfferableProduct): Promise<P
   const picture = await copyPicture(bytes);
 
   const pictureVersion = pictureVersionOf(product, found);
-  const seen = (await seenBefore(run, product, picture)) ?? (await see(run, product, picture));
+  const sameReading = readingKeyOf(product) + picture.id;
+  const seeing =
+    unsaved.get(sameReading) ??
+    seenBefore(run, product, picture).then((twin) => twin ?? see(run, product, picture));
+  unsaved.set(sameReading, seeing);
+  const seen = await seeing;
   if (isSkip(seen)) {
     if (seen.reason === SKIP.pictureUnwearable) {
       await run.db
@@ -140,6 +153,7 @@ export async function indexPictures(
 ): Promise<void> {
   const total = unindexed.size;
   if (total === 0) return;
+  const unsaved: RecentReadings = new LRUCache({ max: 4 * BATCH });
   async function* waiting(): AsyncGenerator<Omit<Indexed, 'pictured'>> {
     for await (const product of run.feed.products()) {
       if (!isOfferable(product)) continue;
@@ -149,7 +163,7 @@ export async function indexPictures(
   }
 
   async function index({ id, product }: Omit<Indexed, 'pictured'>): Promise<Indexed[]> {
-    const pictured = await readPicture(run, product).catch((error: unknown): Skip => {
+    const pictured = await readPicture(run, product, unsaved).catch((error: unknown): Skip => {
       if (error instanceof PhotoError) return { reason: SKIP.pictureDamaged, value: error.message };
       throw error;
     });

@@ -86,7 +86,7 @@ export function pricingOf(row: FeedRow, feed: PriceContext, now: Date): Pricing 
   if (Number(amount) === 0) return { reason: SKIP.noPrice };
 
   const beside = (text: string | undefined): ParsedPrice | Skip =>
-    parsePrice(text && !NONE.test(text) ? text : '0', { ...context, currency });
+    text && !NONE.test(text) ? parsePrice(text, { ...context, currency }) : { amount: '0', currency };
   const sale = beside(row.salePrice);
   if (isSkip(sale)) return sale;
   if (sale.currency === currency && Number(sale.amount) > 0 && comparePrices(sale.amount, amount) < 0) {

@@ -11,11 +11,13 @@ export const plainText = (value: string | undefined, maxLength: number): string 
 
 /** Lower case without accents, for comparing words. */
 export const fold = (value: string): string =>
-  value
-    .toLowerCase()
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f\u064b-\u0655]/g, '')
-    .normalize();
+  /^[ -~]*$/.test(value)
+    ? value.toLowerCase()
+    : value
+        .toLowerCase()
+        .normalize('NFKD')
+        .replace(/[\u0300-\u036f\u064b-\u0655]/g, '')
+        .normalize();
 
 /** Letters and digits alone, so that `Image Link`, `image_link` and `imageLink` agree. */
 export const squeeze = (value: string): string => fold(value).replace(/[^\p{L}\p{N}]/gu, '');
