@@ -2,5 +2,7 @@
 import 'intl-pluralrules';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
+import { keepOfflineCopy } from './src/services/offlineCopy';
 
 registerRootComponent(App);
+keepOfflineCopy();
