@@ -46,6 +46,36 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "chat_exchanges" (
+	"user_id" uuid NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"question" text NOT NULL,
+	"image_id" uuid,
+	"answer" text NOT NULL,
+	"stylebook_id" uuid,
+	"finds" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "chat_exchanges_user_id_thread_id_id_pk" PRIMARY KEY("user_id","thread_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "chat_images" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"items" jsonb NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "chat_images_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "chat_threads" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"topic" jsonb,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "chat_threads_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "devices" (
 	"token" text PRIMARY KEY NOT NULL,
 	"session_id" uuid NOT NULL,
@@ -186,6 +216,9 @@ ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_exchanges" ADD CONSTRAINT "chat_exchanges_user_id_thread_id_chat_threads_user_id_id_fk" FOREIGN KEY ("user_id","thread_id") REFERENCES "public"."chat_threads"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_images" ADD CONSTRAINT "chat_images_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_prefs" ADD CONSTRAINT "notification_prefs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -200,6 +233,7 @@ CREATE INDEX "email_codes_email" ON "email_codes" USING btree ("email");--> stat
 CREATE INDEX "identities_user" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tokens_session" ON "tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "chat_images_age" ON "chat_images" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "devices_session" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "scan_items_by_scan" ON "scan_items" USING btree ("user_id","scan_id");--> statement-breakpoint
 CREATE INDEX "scan_items_by_age" ON "scan_items" USING btree ("created_at");--> statement-breakpoint
