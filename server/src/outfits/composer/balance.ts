@@ -1,0 +1,38 @@
+import { placeOnBody } from '@outfit/contract';
+import { type Brief, expectsRain, feltTempC } from './brief';
+import { isNeutral, isPatterned } from './compatibility';
+import { figureRules } from './figure';
+import { coreOf, type Garment } from './garment';
+
+export function needsCoat(brief: Brief): boolean {
+  return feltTempC(brief) < (expectsRain(brief) ? 22 : 13);
+}
+
+export const isCoat = (garment: Garment): boolean => placeOnBody(garment) === 'outerwear';
+
+/** Levels of warmth too few or too many on the upper body: about 2 are right at 22 °C, and 8 at 2 °C. */
+function warmthOff(look: readonly Garment[], brief: Brief): number {
+  const wanted = Math.min(9, Math.max(1.5, 2 + (22 - feltTempC(brief)) / 3.3));
+  const worn = look
+    .filter(({ category }) => category === 'top' || category === 'dress' || category === 'outerwear')
+    .reduce((sum, { warmth }) => sum + warmth, 0);
+  return Math.max(0, Math.abs(worn - wanted) - 0.6);
+}
+
+/** Scores what only a whole look has. Warmth counts once the layers are on. */
+export function balance(brief: Brief): (look: readonly Garment[], layered: boolean) => number {
+  const rules = figureRules(brief.wearer);
+  return (look, layered) => {
+    const colors = new Set(look.filter((garment) => !isNeutral(garment)).map(({ color }) => color));
+    const [first, second] = coreOf(look);
+    const isOneBrightBlock =
+      !!second && first!.color === second.color && !isNeutral(first!) && !isNeutral(second);
+    return (
+      0.5 * rules.filter((rule) => rule.holds(look)).length -
+      0.7 * Math.max(0, colors.size - 1) ** 2 -
+      0.6 * Math.max(0, look.filter(isPatterned).length - 1) -
+      0.8 * Number(isOneBrightBlock) -
+      (layered ? 0.45 * warmthOff(look, brief) + 2.5 * Number(needsCoat(brief) && !look.some(isCoat)) : 0)
+    );
+  };
+}
