@@ -1,1 +1,103 @@
-export {};
+import { z } from 'zod';
+import { Profile } from './accounts';
+import { Offer } from './offers';
+import { Whereabouts } from './outfits';
+import { CalendarDate, Id, IdParams, Instant, text } from './primitives';
+import { Stylebook, Weather } from './records';
+import { route } from './route';
+import { Category, Season } from './vocabulary';
+
+export const CHAT_LIMITS = { textLength: 2000, imageDays: 30 } as const;
+
+export const ChatThread = z.object({ id: Id, title: z.string(), updatedAt: Instant });
+export type ChatThread = z.infer<typeof ChatThread>;
+
+/** Something to buy that a reply points to. */
+export const Find = z.object({ category: Category, offer: Offer });
+export type Find = z.infer<typeof Find>;
+
+export const ChatMessage = z.object({
+  id: Id,
+  threadId: Id,
+  role: z.enum(['user', 'assistant']),
+  text: z.string(),
+  /** A path on our server; null once the image has expired. */
+  imageUri: z.string().nullable(),
+  stylebookId: Id.nullable(),
+  finds: z.array(Find),
+  status: z.enum(['sending', 'sent', 'failed']),
+  createdAt: Instant,
+});
+export type ChatMessage = z.infer<typeof ChatMessage>;
+
+export const ChatQuestion = Whereabouts.extend({
+  /** Repeating an id gives the first reply again. */
+  id: Id.optional(),
+  text: text(CHAT_LIMITS.textLength).default(''),
+  imageId: Id.nullish(),
+  /** Today, where the user is. */
+  date: CalendarDate.optional(),
+  /** Both stand in only where the server knows no better. */
+  season: Season.nullish(),
+  weather: Weather.nullish(),
+  /** Overrides the stored profile, field by field. */
+  profile: z
+    .object({
+      ...Profile.omit({ updatedAt: true }).shape,
+      styleTags: Profile.shape.styleTags.unwrap(),
+      dislikedColors: Profile.shape.dislikedColors.unwrap(),
+    })
+    .partial()
+    .nullish(),
+}).refine(({ text, imageId }) => text.trim() || imageId, 'Send a text, an image or both');
+export type ChatQuestion = z.infer<typeof ChatQuestion>;
+
+export const ChatReply = ChatMessage.extend({ stylebook: Stylebook.optional() });
+export type ChatReply = z.infer<typeof ChatReply>;
+
+export const sendChatMessage = route({
+  method: 'POST',
+  path: '/chat/threads/:id/messages',
+  summary: 'Ask the stylist; makes the thread if it is new',
+  params: IdParams,
+  body: ChatQuestion,
+  response: ChatReply,
+});
+
+export const listChatMessages = route({
+  method: 'GET',
+  path: '/chat/threads/:id/messages',
+  summary: "A thread's latest 400 messages, oldest first",
+  params: IdParams,
+  response: z.object({ messages: z.array(ChatMessage) }),
+});
+
+export const listChatThreads = route({
+  method: 'GET',
+  path: '/chat/threads',
+  summary: 'The latest 500 threads, newest first',
+  response: z.object({ threads: z.array(ChatThread) }),
+});
+
+export const deleteChatThread = route({
+  method: 'DELETE',
+  path: '/chat/threads/:id',
+  summary: 'Delete a thread and its images; its stylebooks stay',
+  params: IdParams,
+});
+
+export const addChatImage = route({
+  method: 'POST',
+  path: '/chat/images',
+  summary: "Upload and scan a photo, to be named as a message's `imageId`; kept for 30 days",
+  upload: z.object({ id: Id.optional() }),
+  response: z.object({ id: Id }),
+});
+
+export const getChatImage = route({
+  method: 'GET',
+  path: '/chat/images/:id',
+  summary: 'A photo that was sent in a chat',
+  params: IdParams,
+  response: 'picture',
+});

@@ -1,7 +1,9 @@
 import { accountsFeature } from './accounts';
 import { backupFeature } from './backup';
+import { chatFeature, readOccasion } from './chat';
 import type { Feature } from './feature';
 import { notificationsFeature } from './notifications';
+import { outfitsFeature } from './outfits';
 import { picturesFeature } from './pictures';
 import type { Platform } from './platform';
 import { shopsFeature } from './shops';
@@ -26,6 +28,8 @@ export async function composeFeatures(platform: Platform): Promise<Feature[]> {
   add(scansFeature(platform, { notify }));
   add(syncFeature(platform));
   add(picturesFeature(platform));
+  const { forecaster } = add(outfitsFeature(platform, { readOccasion }));
+  add(chatFeature(platform, { forecaster }));
   add(backupFeature(platform));
   return features;
 }

@@ -1,0 +1,59 @@
+import { addDays, CalendarDate, weekdayOf } from '@outfit/contract';
+import { has, spotsOf, type Spotted } from './spotting';
+
+const SATURDAY = 6;
+
+/** The next time that this day of this month comes round. */
+function comingDate(month: number, day: number, today: string): string | undefined {
+  const year = Number(today.slice(0, 4));
+  return [year, year + 1]
+    .map((each) => `${each}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`)
+    .find((date) => date >= today && CalendarDate.safeParse(date).success);
+}
+
+function writtenDate(spotted: Spotted, today: string): string | undefined {
+  const { text, lexicon } = spotted;
+  const iso = CalendarDate.safeParse(/\d{4}-\d\d-\d\d/.exec(text)?.[0]).data;
+  if (iso) return iso;
+
+  for (const { value, start, end } of spotsOf(spotted, 'month')) {
+    const before = /(?<!\d)(\d\d?)(?:\.|st|nd|rd|th|er)? ?(?:of |de |d'|ב)?$/.exec(text.slice(0, start));
+    const after = /^\p{L}{0,3} ?(?:the )?(\d\d?)(?!\d)/u.exec(text.slice(end));
+    const day = (before ?? after)?.[1];
+    if (day) return comingDate(Number(value), Number(day), today);
+  }
+
+  // "7.30" is a time and "12.50" a price, so a date with dots needs its last one.
+  const [, first, second] =
+    /(?<![\d.])(\d\d?)(?:\/|\. ?(?=\d\d?\.))(\d\d?)(?!\d)/.exec(text)?.map(Number) ?? [];
+  if (!first || !second) return undefined;
+  const parts = new Intl.DateTimeFormat(lexicon.language).formatToParts().map(({ type }) => type);
+  const readings = [comingDate(second, first, today), comingDate(first, second, today)];
+  return (parts.indexOf('day') < parts.indexOf('month') ? readings : readings.reverse()).find(Boolean);
+}
+
+/** Weeks run from Monday. A weekday's bare name means its next coming, and never today. */
+function dateOfWeekday(weekday: number, today: string, nextWeek: boolean): string {
+  const sinceMonday = (day: number): number => (day + 6) % 7;
+  const ahead = sinceMonday(weekday) - sinceMonday(weekdayOf(today));
+  return addDays(today, nextWeek || ahead <= 0 ? ahead + 7 : ahead);
+}
+
+/** The day that a message asks about, if it names one. */
+export function readDay(spotted: Spotted, today: string): string | undefined {
+  const written = writtenDate(spotted, today);
+  if (written) return written;
+
+  const [inDays] = spotsOf(spotted, 'inDays');
+  if (inDays) return addDays(today, Number(inDays.value));
+  if (has(spotted, 'dayAfter')) return addDays(today, 2);
+  if (has(spotted, 'tomorrow')) return addDays(today, 1);
+
+  const nextWeek = has(spotted, 'nextWeek');
+  const [weekday] = spotsOf(spotted, 'weekday').map(({ value }) => Number(value));
+  if (has(spotted, 'today') && (weekday ?? weekdayOf(today)) === weekdayOf(today)) return today;
+  if (weekday !== undefined) return dateOfWeekday(weekday, today, nextWeek);
+  if (has(spotted, 'weekend'))
+    return !nextWeek && weekdayOf(today) % SATURDAY === 0 ? today : dateOfWeekday(SATURDAY, today, nextWeek);
+  return nextWeek ? addDays(today, 7) : undefined;
+}

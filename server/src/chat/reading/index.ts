@@ -1,0 +1,90 @@
+import { type Language, Occasion } from '@outfit/contract';
+import type { Wearer, Wishes } from '../../outfits/composer/brief';
+import type { City } from '../../weather';
+import { readBudget, readWeather, type TypedBudget, type TypedWeather } from './amounts';
+import { readDay } from './day';
+import { type Change, CHANGES } from './lexicon';
+import { readPlace } from './place';
+import type { SentenceModel } from './sentences';
+import { has, spot, type Spotted } from './spotting';
+import { readWishes } from './wishes';
+
+const INTENTS = ['buy', 'goesWith', 'wear'] as const;
+
+/** What one message says, apart from anything said before it. */
+export interface Reading {
+  /** The language that it seems to be written in. */
+  language: Language;
+  intent?: (typeof INTENTS)[number];
+  greets: boolean;
+  occasion?: Occasion;
+  date?: string;
+  city?: City;
+  weather?: TypedWeather;
+  budget?: TypedBudget;
+  changes: Change[];
+  wishes: ReturnType<typeof readWishes>;
+}
+
+/** Of several that are named, the first decides: an office party is a party, and a beach wedding a wedding. */
+// prettier-ignore
+const STRICTEST_FIRST = [
+  'funeral', 'wedding', 'interview', 'formal', 'party', 'date', 'sport', 'work', 'beach', 'dinner', 'travel', 'everyday',
+] as const;
+
+function occasionIn(spotted: Spotted): Occasion | undefined {
+  const named = STRICTEST_FIRST.find((meaning) => has(spotted, meaning));
+  return named === 'dinner' ? 'date' : named;
+}
+
+/** For a plan's label, such as "Anna's wedding". */
+export const readOccasion = async (label: string, { language }: Wearer): Promise<Occasion | undefined> =>
+  occasionIn(await spot(label, language ?? 'en'));
+
+export const hasWishes = (wishes: Wishes): boolean =>
+  Object.values(wishes).some((list) => Array.isArray(list) && list.length > 0);
+
+/** Below this cosine a sentence is like none of the examples. */
+const LEAST_CLOSENESS = 0.5;
+
+/** What the sentence model makes of a message whose cue words do not say enough. */
+async function guess(message: string, reading: Reading, model: SentenceModel): Promise<Partial<Reading>> {
+  const allowed = (label: string): boolean =>
+    !reading.intent || label === 'wear' || Occasion.safeParse(label).success;
+  const [[label, closeness] = ['unrelated', 0]] = Object.entries((await model.compare(message)) ?? {})
+    .filter(([each]) => allowed(each))
+    .sort((a, b) => b[1] - a[1]);
+  if (closeness < LEAST_CLOSENESS) return {};
+  return {
+    occasion: Occasion.safeParse(label).data,
+    intent: reading.intent ?? INTENTS.find((intent) => intent === label),
+    changes: CHANGES.filter((change) => change === label),
+  };
+}
+
+export async function readMessage(
+  message: string,
+  today: string,
+  wearer: Wearer,
+  model: SentenceModel,
+): Promise<Reading> {
+  const spotted = await spot(message, wearer.language ?? 'en');
+  const intent = INTENTS.find((meaning) => has(spotted, meaning));
+  const reading: Reading = {
+    language: spotted.lexicon.language,
+    intent,
+    greets: has(spotted, 'greeting'),
+    occasion: occasionIn(spotted),
+    date: readDay(spotted, today),
+    city: await readPlace(message, spotted),
+    weather: readWeather(spotted, wearer.units === 'imperial'),
+    budget: readBudget(spotted, message, wearer.currency),
+    changes: CHANGES.filter((change) => has(spotted, change)),
+    wishes: readWishes(spotted, intent === 'buy' || intent === 'goesWith'),
+  };
+  const { occasion, changes, wishes, greets, budget, weather, city } = reading;
+  const isRefinement =
+    changes.length > 0 || hasWishes(wishes) || (!intent && (greets || budget || weather || city));
+  const saysEnough = occasion || isRefinement || intent === 'buy' || !message.trim();
+  return saysEnough ? reading : { ...reading, ...(await guess(message, reading, model)) };
+}
