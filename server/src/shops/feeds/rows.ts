@@ -84,6 +84,8 @@ async function* documentRows(text: FeedText, reading: Reading, depth = 0): Async
       );
     } else if (/^(\{|\[\s*[{\]]|\[$)/.test(start)) {
       yield* recordRows(jsonRecords(text, mapping?.record), layout);
+    } else if (start.slice(0, 100).includes('\0')) {
+      throw new ShopError('This is not a text file. If it is UTF-16, give --encoding utf-16le.');
     } else if (start) {
       yield* tableRows(text, layout);
       reading.onTableEnd?.(text.endsWithLineBreak());

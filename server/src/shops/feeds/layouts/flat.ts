@@ -1,5 +1,5 @@
 import { ShopError } from '../../shop-error';
-import { squeeze } from '../../rules/text';
+import { plainText, squeeze } from '../../rules/text';
 import { type FeedRow, type Field, FIELDS, firstOf, type Layout } from '../row';
 
 /** Best first: Google Merchant's names, Awin's, Partner-ads', then everyday ones. */
@@ -58,6 +58,6 @@ export function flatLayout(mapping: Record<string, string> = {}): Layout {
 
 export const unknownLayout = (lacks: readonly string[], found: readonly string[]): ShopError =>
   new ShopError(
-    `Unknown layout: the feed lacks ${lacks.join(', ')}. It has: ${found.slice(0, 40).join(', ').slice(0, 600) || 'nothing'}. ` +
+    `Unknown layout: the feed lacks ${lacks.join(', ')}. It has: ${plainText(found.join(', '), 600) || 'nothing'}. ` +
       'Name each missing column with --map FIELD=COLUMN.',
   );
