@@ -60,7 +60,6 @@ test('a large value comes back whole', async () => {
 
 test('a signal is delivered when its transaction commits', async () => {
   const seen = platform.signals.waitFor('note', () => bodyOf(4), {
-    everyMs: 3_600_000,
     stop: AbortSignal.timeout(20_000),
   });
   await platform.db.transaction(async (tx) => {

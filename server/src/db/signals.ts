@@ -32,12 +32,12 @@ export class Signals {
   async waitFor<T>(
     topic: string,
     look: () => Promise<T | undefined>,
-    { everyMs, stop }: { everyMs: number; stop: AbortSignal },
+    { everyMs, stop }: { everyMs?: number; stop: AbortSignal },
   ): Promise<T | undefined> {
     while (!stop.aborted) {
       let wake = (): void => {};
       const woken = new Promise<void>((resolve) => (wake = () => resolve()));
-      const timer = setTimeout(wake, everyMs);
+      const timer = everyMs === undefined ? undefined : setTimeout(wake, everyMs);
       this.emitter.once(topic, wake);
       stop.addEventListener('abort', wake);
       try {

@@ -1,4 +1,5 @@
 import { setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 import type { Database, Db } from '../db';
@@ -24,8 +25,9 @@ export interface Jobs {
   close(): Promise<void>;
 }
 
-// New jobs are announced at once; this finds retries, schedules and lost signals.
-const POLL_MS = 3000;
+// New jobs are announced at once; one query this often finds retries, schedules and lost signals.
+const POLL_MS = 2000;
+const DUE_QUEUES = `select distinct name from pgboss.job where state < 'active' and start_after < now()`;
 
 const topicOf = (name: string): string => `job:${name}`;
 
@@ -47,7 +49,9 @@ export async function openJobs(
 ): Promise<Jobs> {
   const boss = new PgBoss({
     db: { executeSql: (text, values) => pool.query(text, values) },
-    maintenanceIntervalSeconds: 5,
+    // This is how soon a dead worker's jobs are noticed; the embedded database has no other workers.
+    maintenanceIntervalSeconds: embedded ? 120 : 5,
+    cronWorkerIntervalSeconds: 30,
     deleteAfterDays: 1,
   });
   boss.on('error', onError);
@@ -68,14 +72,19 @@ export async function openJobs(
     }
   }
 
+  async function wakeForDueJobs(): Promise<void> {
+    while (await sleep(POLL_MS, true, { signal: stopping.signal }).catch(() => false)) {
+      // A database that is down has already been reported by its connection.
+      const due = await pool.query<{ name: string }>(DUE_QUEUES).catch(() => undefined);
+      for (const { name } of due?.rows ?? []) signals.deliver(topicOf(name));
+    }
+  }
+
   async function workOn(handler: JobHandler): Promise<void> {
     const next = async (): Promise<PgBoss.JobWithMetadata<object> | undefined> =>
       (await boss.fetch<object>(handler.name, { includeMetadata: true }))[0];
     for (;;) {
-      const job = await signals.waitFor(topicOf(handler.name), next, {
-        everyMs: POLL_MS,
-        stop: stopping.signal,
-      });
+      const job = await signals.waitFor(topicOf(handler.name), next, { stop: stopping.signal });
       if (!job) return;
       await runOne(handler, job);
     }
@@ -109,6 +118,7 @@ export async function openJobs(
           `update pgboss.job set state = 'retry' where state = 'active' and retry_count < retry_limit`,
         );
       }
+      loops.push(wakeForDueJobs());
       for (const handler of registered) {
         const { name, cron, retries = 3, timeoutSeconds = 900, concurrency = 1 } = handler;
         if (cron)

@@ -32,8 +32,8 @@ let user: TestUser;
 let photo: Buffer;
 
 beforeAll(async () => {
-  server = await startTestServer({ LOG_LEVEL: 'silent' });
-  [user, photo] = await Promise.all([server.signIn(), blankPhoto(), server.service.prepare()]);
+  server = await startTestServer({ LOG_LEVEL: 'silent' }, { ready: true });
+  [user, photo] = await Promise.all([server.signIn(), blankPhoto()]);
 });
 afterEach(() => vi.restoreAllMocks());
 afterAll(() => server.close());

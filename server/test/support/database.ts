@@ -6,7 +6,10 @@ import { join } from 'node:path';
 import pg from 'pg';
 import { openPlatform, type Platform } from '../../src/platform';
 import { migrationsPath } from '../../src/paths';
+import { openService } from '../../src/service';
 import type { Environment } from '../../src/settings';
+import { EMBEDDER_ID } from '../../src/vision/describe/types';
+import { withFileLock } from '../../src/vision/models/store';
 
 export interface TestStorage {
   /** DATA_DIR, with DATABASE_URL and S3_URL when tests run on those. */
@@ -16,24 +19,25 @@ export interface TestStorage {
 
 export const scratchFolder = () => mkdtemp(join(tmpdir(), 'outfit-test-'));
 
-/** Creating an embedded database takes seconds, and copying one does not. */
-async function templateFolder() {
+/** Creating an embedded database and stocking its sample shop take seconds, and copying them does not. */
+async function templateFolder(stocked: boolean): Promise<string> {
   const journal = await readFile(join(migrationsPath, 'meta', '_journal.json'));
-  const template = join(
-    tmpdir(),
-    `outfit-template-${createHash('sha256').update(journal).digest('hex').slice(0, 12)}`,
-  );
-  if (!existsSync(template)) {
-    const draft = await scratchFolder();
-    await (await openPlatform({ DATA_DIR: draft }, () => {})).close();
-    await rename(draft, template).catch(() => rm(draft, { recursive: true }));
-  }
+  const version = createHash('sha256').update(journal).update(EMBEDDER_ID).digest('hex').slice(0, 12);
+  const template = join(tmpdir(), `outfit-template-${version}${stocked ? '-stocked' : ''}`);
+  await withFileLock(template, async () => {
+    if (existsSync(template)) return;
+    const draft = stocked ? (await embeddedStorage()).env.DATA_DIR : await scratchFolder();
+    const service = await openService({ DATA_DIR: draft }, () => {});
+    await (stocked ? service.prepare() : Promise.resolve()).finally(service.close);
+    await rename(draft, template);
+  });
   return template;
 }
 
-export async function embeddedStorage(): Promise<TestStorage> {
+/** With `stocked`, the sample shop is already there. */
+export async function embeddedStorage({ stocked = false } = {}): Promise<TestStorage> {
   const DATA_DIR = await scratchFolder();
-  await cp(await templateFolder(), DATA_DIR, { recursive: true });
+  await cp(await templateFolder(stocked), DATA_DIR, { recursive: true });
   return { env: { DATA_DIR }, remove: () => rm(DATA_DIR, { recursive: true, force: true }) };
 }
 
@@ -60,9 +64,9 @@ export async function postgresStorage(serverUrl: string, s3Url?: string): Promis
   };
 }
 
-export function testStorage(): Promise<TestStorage> {
+export function testStorage({ stocked = false } = {}): Promise<TestStorage> {
   const url = process.env.TEST_DATABASE_URL;
-  return url ? postgresStorage(url) : embeddedStorage();
+  return url ? postgresStorage(url) : embeddedStorage({ stocked });
 }
 
 /** The database, jobs and files, without features or HTTP. The models load if a test uses them. */

@@ -24,14 +24,18 @@ export interface TestServer {
 
 /**
  * The real server in this process, with its jobs running. The models load when first used;
- * `service.prepare()` does all that `serve` does before it is ready, the sample shop included.
+ * with `ready` they are loaded and the sample shop is stocked, as after `serve` has started.
  */
-export async function startTestServer(env: Environment = {}, { embedded = false } = {}): Promise<TestServer> {
-  const storage = await (embedded ? embeddedStorage() : testStorage());
+export async function startTestServer(
+  env: Environment = {},
+  { embedded = false, ready = false } = {},
+): Promise<TestServer> {
+  const storage = await (embedded ? embeddedStorage : testStorage)({ stocked: ready });
   const printed: string[] = [];
   const service = await openService({ ...storage.env, ...env }, (line) => printed.push(line));
   const http = await createHttpServer(service);
   const url = await http.listen({ port: 0, host: '127.0.0.1' });
+  if (ready) await service.prepare();
   await service.platform.jobs.work();
 
   return {
