@@ -113,13 +113,11 @@ test.skipIf(!photos)('photos of clothes become a wardrobe, and then a planned we
       .slice(0, 2)
       .map(({ image_id }: any) => labels.images.find(({ id }: any) => id === image_id).file_name);
   const files = await Promise.all(
-    ['T-Shirt', 'Pants']
-      .flatMap(photosOf)
-      .map(async (name) => ({
-        name,
-        mimeType: 'image/jpeg',
-        buffer: await readFile(join(photos!, 'images', name)),
-      })),
+    ['T-Shirt', 'Pants'].flatMap(photosOf).map(async (name) => ({
+      name,
+      mimeType: 'image/jpeg',
+      buffer: await readFile(join(photos!, 'images', name)),
+    })),
   );
 
   const user = await app.newUser();
@@ -129,9 +127,11 @@ test.skipIf(!photos)('photos of clothes become a wardrobe, and then a planned we
   await chooser.setFiles([
     { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a photo') },
     ...files,
+    files[0]!,
   ]);
   await seeText(page, 'Tick what to add');
   await seeText(page, 'Photos that failed: 1');
+  await seeText(page, 'Already added');
   await press(page, /^Add to wardrobe/);
   await press(page, 'Fill my week');
   await page.getByTestId(`suggestion-${localDate()}`).getByRole('img').first().waitFor();

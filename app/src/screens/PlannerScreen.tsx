@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '../components/common/AddButton';
 import { Button } from '../components/common/Button';
-import { Segments } from '../components/common/Choices';
 import { IconButton } from '../components/common/IconButton';
 import { Pill } from '../components/common/Pill';
 import { Screen } from '../components/common/Screen';
@@ -26,7 +25,6 @@ import { selectPlans } from '../store/records';
 import { useSyncOnFocus } from '../store/records/useSyncOnFocus';
 import { space } from '../styles/theme';
 
-const VIEWS = ['week', 'month'] as const;
 const SHORT_DAY = { day: 'numeric', month: 'short' } as const;
 
 export function PlannerScreen(): ReactElement {
@@ -38,11 +36,10 @@ export function PlannerScreen(): ReactElement {
   const forecast = useForecast();
   const plans = useAppSelector(selectPlans);
   const date = useRoute<RouteProp<TabParams, 'Planner'>>().params?.date ?? today;
-  const [view, setView] = useState<(typeof VIEWS)[number]>('week');
+  const [weekly, setWeekly] = useState(true);
   const [openPlanId, setOpenPlanId] = useState<string>();
   useSyncOnFocus();
 
-  const weekly = view === 'week';
   const week = weekOf(date, firstWeekday());
   const [first = date, last = date] = [week[0], week[6]];
   const showsToday = weekly ? week.includes(today) : monthOf(date) === monthOf(today);
@@ -53,22 +50,22 @@ export function PlannerScreen(): ReactElement {
     <Screen
       title={t('tabs.planner')}
       actions={
-        <IconButton
-          icon="calendar-export"
-          label={t('planner.export')}
-          disabled={plans.length === 0}
-          onPress={() => dispatch(exportCalendar())}
-        />
+        <>
+          <Pill
+            icon={weekly ? 'calendar-month-outline' : 'view-agenda-outline'}
+            label={t(weekly ? 'planner.month' : 'planner.week')}
+            onPress={() => setWeekly(!weekly)}
+          />
+          <IconButton
+            icon="calendar-export"
+            label={t('planner.export')}
+            disabled={plans.length === 0}
+            onPress={() => dispatch(exportCalendar())}
+          />
+        </>
       }
     >
       <View style={styles.controls}>
-        <Segments<(typeof VIEWS)[number]>
-          label={t('tabs.planner')}
-          options={VIEWS}
-          value={view}
-          nameOf={(each) => t(`planner.${each}`)}
-          onChange={setView}
-        />
         <PeriodBar
           title={
             weekly
@@ -92,12 +89,13 @@ export function PlannerScreen(): ReactElement {
           />
         ))}
       </ScrollView>
-      <Button
-        icon="creation"
-        label={t('planner.fillWeek')}
-        onPress={() => navigation.navigate('FillWeek', { from: first > today ? first : today })}
-        style={styles.fill}
-      />
+      <View style={styles.foot}>
+        <Button
+          icon="creation"
+          label={t('planner.fillWeek')}
+          onPress={() => navigation.navigate('FillWeek', { from: first > today ? first : today })}
+        />
+      </View>
       <AddButton
         label={t('common.add')}
         choices={[
@@ -125,12 +123,13 @@ export function PlannerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: space.edge },
-  days: { gap: space.sm, paddingHorizontal: space.edge, paddingBottom: ADD_BUTTON_CLEARANCE },
-  fill: {
-    position: 'absolute',
-    bottom: space.edge + 6,
-    start: space.edge,
-    maxWidth: '72%',
-    borderRadius: space.lg,
+  days: { gap: 6, paddingHorizontal: space.edge },
+  // Beside the add button, and level with it.
+  foot: {
+    minHeight: ADD_BUTTON_CLEARANCE - space.md,
+    justifyContent: 'center',
+    paddingBottom: space.md,
+    paddingStart: space.edge,
+    paddingEnd: ADD_BUTTON_CLEARANCE - space.xs,
   },
 });

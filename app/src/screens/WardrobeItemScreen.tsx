@@ -69,17 +69,18 @@ function ItemEditor({ item }: { item: WardrobeItem }): ReactElement {
         <GarmentPicture garment={item} />
       </View>
       {item.status === 'owned' && <WearFigures item={item} />}
-      {offer && (
-        <OfferRow offer={offer} onPress={() => navigation.navigate('ItemDetail', { offer, category })} />
-      )}
-      <LookStrip itemId={item.id} />
-      <Button
-        kind="secondary"
-        icon="view-dashboard-outline"
-        label={t('wardrobe.styleThis')}
-        onPress={() => navigation.navigate('LookEditor', { pieces: [pieceOfItem(item)], lock: true })}
-      />
-      <ItemFields form={form} />
+      <ItemFields form={form}>
+        {offer && (
+          <OfferRow offer={offer} onPress={() => navigation.navigate('ItemDetail', { offer, category })} />
+        )}
+        <LookStrip itemId={item.id} />
+        <Button
+          kind="secondary"
+          icon="view-dashboard-outline"
+          label={t('wardrobe.styleThis')}
+          onPress={() => navigation.navigate('LookEditor', { pieces: [pieceOfItem(item)], lock: true })}
+        />
+      </ItemFields>
     </Screen>
   );
 }
@@ -90,6 +91,6 @@ export function WardrobeItemScreen({ route }: ScreenProps<'WardrobeItem'>): Reac
 }
 
 const useStyles = themedStyles((colors) => ({
-  picture: { height: 280, padding: space.edge, borderRadius: radius.tile, backgroundColor: colors.backdrop },
+  picture: { height: 250, padding: space.edge, borderRadius: radius.tile, backgroundColor: colors.backdrop },
   fromShop: { backgroundColor: colors.productBackdrop },
 }));

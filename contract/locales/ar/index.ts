@@ -1,3 +1,4 @@
+import analysis from './analysis.json';
 import chat from './chat.json';
 import common from './common.json';
 import errors from './errors.json';
@@ -19,6 +20,7 @@ import wardrobe from './wardrobe.json';
 import weather from './weather.json';
 
 export default {
+  analysis,
   chat,
   common,
   errors,

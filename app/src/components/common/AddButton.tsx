@@ -68,7 +68,7 @@ export function AddButton({ label, choices }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  veil: { backgroundColor: colors.screen, opacity: 0.92 },
+  veil: { backgroundColor: colors.screen, opacity: 0.96 },
   corner: {
     position: 'absolute',
     bottom: space.edge,

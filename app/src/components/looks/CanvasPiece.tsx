@@ -11,7 +11,7 @@ import { Touch } from '../common/Touch';
 import { GarmentPicture } from '../wardrobe/GarmentPicture';
 import { CANVAS_RATIO, withinCanvas } from './layout';
 import type { DraftPiece } from './lookDraft';
-import type { ShownPiece } from './shownPieces';
+import { blendOf, type ShownPiece } from './shownPieces';
 
 interface Props {
   shown: ShownPiece<DraftPiece>;
@@ -80,7 +80,7 @@ export function CanvasPiece({ shown, canvasWidth, selected, onSelect, onPlace }:
 
   return (
     <GestureDetector gesture={gestures}>
-      <Animated.View style={[styles.frame, frame]}>
+      <Animated.View style={[styles.frame, blendOf(shown), frame]}>
         <Touch
           label={shown.piece.locked ? `${shown.name}, ${t('looks.locked')}` : shown.name}
           role="radio"

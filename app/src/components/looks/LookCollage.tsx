@@ -5,7 +5,7 @@ import { radius, themedStyles } from '../../styles/theme';
 import { DirectionView } from '../common/DirectionView';
 import { GarmentPicture } from '../wardrobe/GarmentPicture';
 import { CANVAS_RATIO } from './layout';
-import { useShownPieces } from './shownPieces';
+import { blendOf, useShownPieces } from './shownPieces';
 
 interface Props {
   pieces: readonly Piece[] | undefined;
@@ -30,7 +30,7 @@ export function LookCollage({ pieces, style }: Props): ReactElement {
     <View aria-hidden style={[styles.collage, style]}>
       <DirectionView leftToRight style={styles.fill}>
         {shown.map((piece, index) => (
-          <View key={index} style={frameOf(piece.placement)}>
+          <View key={index} style={[frameOf(piece.placement), blendOf(piece)]}>
             <GarmentPicture garment={piece} />
           </View>
         ))}
@@ -40,11 +40,6 @@ export function LookCollage({ pieces, style }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  collage: {
-    aspectRatio: CANVAS_RATIO,
-    borderRadius: radius.tile,
-    overflow: 'hidden',
-    backgroundColor: colors.backdrop,
-  },
-  fill: { flex: 1 },
+  collage: { aspectRatio: CANVAS_RATIO, borderRadius: radius.tile, overflow: 'hidden' },
+  fill: { flex: 1, backgroundColor: colors.backdrop },
 }));

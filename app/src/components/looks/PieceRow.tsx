@@ -1,20 +1,29 @@
 import { CATEGORIES } from '@outfit/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../styles/theme';
+import { View } from 'react-native';
+import { space, themedStyles } from '../../styles/theme';
 import { GarmentPicture } from '../wardrobe/GarmentPicture';
-import type { ShownPiece } from './shownPieces';
+import { blendOf, type ShownPiece } from './shownPieces';
 
 const PLACES = 4;
 
 /** A look's pieces side by side, from the top down, for a wide and low card. */
 export function PieceRow({ pieces }: { pieces: ShownPiece[] }): ReactElement {
+  const styles = useStyles();
   const ordered = [...pieces].sort((a, b) => CATEGORIES.indexOf(a.category) - CATEGORIES.indexOf(b.category));
   const width = `${100 / Math.max(PLACES, pieces.length)}%` as const;
   return (
     <View aria-hidden style={styles.row}>
       {ordered.map((piece, index) => (
-        <View key={index} style={[styles.piece, { width }]}>
+        <View
+          key={index}
+          style={[
+            styles.piece,
+            ['shoes', 'bag', 'accessory'].includes(piece.category) && styles.small,
+            { width },
+            blendOf(piece),
+          ]}
+        >
           <GarmentPicture garment={piece} />
         </View>
       ))}
@@ -22,7 +31,8 @@ export function PieceRow({ pieces }: { pieces: ShownPiece[] }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { height: 72, flexDirection: 'row' },
-  piece: { paddingEnd: space.sm },
-});
+const useStyles = themedStyles((colors) => ({
+  row: { height: 64, flexDirection: 'row', marginEnd: space.sm, backgroundColor: colors.backdrop },
+  piece: { paddingHorizontal: 2 },
+  small: { paddingVertical: space.sm },
+}));

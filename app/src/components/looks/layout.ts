@@ -4,8 +4,8 @@ import type { Placement, Worn } from '@outfit/contract';
 export const CANVAS_RATIO = 3 / 4;
 
 const SIDE_ORDER = ['top', 'dress', 'bottom', 'outerwear', 'accessory', 'bag', 'shoes'];
-const SIDE_SIZES: Record<string, number> = { accessory: 0.22, bag: 0.3, shoes: 0.32 };
-const SIDE_CLOTHES_SIZE = 0.42;
+const SIDE_SIZES: Record<string, number> = { accessory: 0.22, bag: 0.3, shoes: 0.28 };
+const SIDE_CLOTHES_SIZE = 0.46;
 const SIDE_MARGIN = 0.06;
 
 const at = (x: number, y: number, size: number): Placement => ({ x, y, size, rotation: 0 });
@@ -25,17 +25,17 @@ export function layOut(pieces: readonly Worn[]): Placement[] {
     .sort((a, b) => a.rank - b.rank);
 
   const placements: Placement[] = [];
-  const x = beside.length > 0 ? 0.32 : 0.5;
+  const x = beside.length > 0 ? 0.3 : 0.5;
   const short = ['shorts', 'skirt'].includes(pieces[bottom]?.type ?? '');
-  if (dress >= 0) placements[dress] = at(beside.length > 0 ? 0.38 : x, 0.48, 0.76);
-  if (top >= 0) placements[top] = at(x, short ? 0.3 : 0.24, 0.54);
-  if (bottom >= 0) placements[bottom] = short ? at(x, 0.68, 0.48) : at(x, 0.7, 0.64);
+  if (dress >= 0) placements[dress] = at(beside.length > 0 ? 0.35 : x, 0.48, 0.7);
+  if (top >= 0) placements[top] = at(x, short ? 0.3 : 0.25, 0.5);
+  if (bottom >= 0) placements[bottom] = short ? at(x, 0.67, 0.46) : at(x, 0.69, 0.6);
 
   const room = 1 - 2 * SIDE_MARGIN;
   const height = beside.reduce((sum, { size }) => sum + size * CANVAS_RATIO, 0);
   const scale = Math.min(1, room / height);
   const gap = (room - height * scale) / beside.length;
-  const sideX = beside.length === pieces.length ? 0.5 : 0.77;
+  const sideX = beside.length === pieces.length ? 0.5 : 0.755;
   let y = SIDE_MARGIN;
   for (const { index, size } of beside) {
     const slot = size * scale * CANVAS_RATIO + gap;

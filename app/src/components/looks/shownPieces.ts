@@ -1,5 +1,6 @@
 import type { Category, Piece, Placement, WardrobeItem } from '@outfit/contract';
 import { useMemo } from 'react';
+import type { ViewStyle } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { type SavedLook, selectItemsById } from '../../store/records/selectors';
 import { layOut, withinCanvas } from './layout';
@@ -64,6 +65,10 @@ export const pieceOfItem = ({ id, category }: WardrobeItem): Piece => ({
   category,
   note: '',
 });
+
+/** Shops shoot on white, which vanishes when multiplied with the ground behind it. */
+export const blendOf = ({ item, piece }: ShownPiece): ViewStyle | undefined =>
+  (item ?? piece).offer ? { mixBlendMode: 'multiply' } : undefined;
 
 export const pieceNames = (pieces: ShownPiece[]): string => pieces.map(({ name }) => name).join(', ');
 

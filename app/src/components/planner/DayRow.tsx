@@ -26,18 +26,24 @@ export function DayRow({ date, today, weather, onPressPlan }: Props): ReactEleme
   const navigation = useNavigation();
   const plans = useAppSelector(selectPlansByDate).get(date) ?? [];
   const day = formatDay(date, { weekday: 'long', day: 'numeric', month: 'long' });
+  const addPlan = {
+    label: `${t('planner.addPlan')}: ${day}`,
+    onPress: () => navigation.navigate('PlanForm', { date }),
+  };
 
   return (
     <View testID={`day-${date}`} role="group" aria-label={day} style={styles.row}>
       <View style={styles.date}>
-        <Text variant="caption" color="muted" centered numberOfLines={1}>
-          {formatDay(date, { weekday: 'short' })}
-        </Text>
-        <View style={[styles.number, date === today && styles.today]}>
-          <Text variant="strong" color={date === today ? 'onAccent' : 'text'} centered>
-            {formatNumber(Number(date.slice(8)))}
+        <Touch {...addPlan} style={styles.date}>
+          <Text variant="caption" color="muted" centered numberOfLines={1}>
+            {formatDay(date, { weekday: 'short' })}
           </Text>
-        </View>
+          <View style={[styles.number, date === today && styles.today]}>
+            <Text variant="strong" color={date === today ? 'onAccent' : 'text'} centered>
+              {formatNumber(Number(date.slice(8)))}
+            </Text>
+          </View>
+        </Touch>
         {weather && <WeatherNote brief weather={weather} />}
       </View>
       <View style={styles.plans}>
@@ -45,11 +51,7 @@ export function DayRow({ date, today, weather, onPressPlan }: Props): ReactEleme
           <PlanCard key={plan.id} plan={plan} onPress={onPressPlan} />
         ))}
         {plans.length === 0 && (
-          <Touch
-            label={`${t('planner.addPlan')}: ${day}`}
-            onPress={() => navigation.navigate('PlanForm', { date })}
-            style={styles.empty}
-          >
+          <Touch {...addPlan} style={styles.empty}>
             <Icon name="plus" size={20} color="muted" />
             <Text variant="label" color="muted">
               {t('planner.addPlan')}
@@ -69,7 +71,7 @@ const useStyles = themedStyles((colors) => ({
   plans: { flex: 1, gap: space.xs },
   empty: {
     flexGrow: 1,
-    minHeight: 52,
+    minHeight: 68,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

@@ -55,7 +55,7 @@ export function PlanCard({ plan, onPress }: Props): ReactElement {
       )}
       {state ? (
         <View style={styles.state}>
-          <Badge label={state} tone={plan.worn ? 'accent' : 'soft'} />
+          {plan.worn ? <Icon name="check-circle" size={20} color="onAccent" /> : <Badge label={state} />}
         </View>
       ) : null}
     </Touch>
@@ -64,15 +64,15 @@ export function PlanCard({ plan, onPress }: Props): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   card: {
-    minHeight: 60,
+    minHeight: 68,
     justifyContent: 'center',
     gap: space.xs,
-    paddingVertical: space.sm,
+    paddingVertical: 6,
     paddingStart: space.md,
     borderRadius: radius.tile,
     backgroundColor: colors.backdrop,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingEnd: space.md },
   name: { flex: 1 },
-  state: { position: 'absolute', bottom: 6, end: 6 },
+  state: { position: 'absolute', top: space.xs, end: space.xs },
 }));

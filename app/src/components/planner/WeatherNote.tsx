@@ -25,23 +25,39 @@ export function WeatherNote({ weather: { tempC, condition, rainChance }, brief }
   const wording = useWording();
   const { t } = wording;
   const temperature = formatTemperature(tempC, wording);
-  const rain =
-    rainChance > 0 &&
-    t('planner.rainChance', { percent: formatNumber(rainChance / 100, { style: 'percent' }) });
-  const summary = [temperature, t(`weather.${condition}`, { defaultValue: condition }), rain]
-    .filter(Boolean)
-    .join(' · ');
+  const sky = t(`weather.${condition}`, { defaultValue: condition });
+  const percent = formatNumber(rainChance / 100, { style: 'percent' });
+  const variant = brief ? 'caption' : 'label';
+  // Each part is a text of its own, so that their order follows the layout's direction.
   return (
-    <View accessible role="img" aria-label={summary} style={styles.note}>
+    <View
+      accessible
+      role="img"
+      aria-label={[temperature, sky, t('planner.rainChance', { percent })].join(', ')}
+      style={[styles.note, brief && styles.brief]}
+    >
       <Icon name={ICONS[condition] ?? 'thermometer'} size={brief ? 14 : 18} color="muted" />
-      <Text variant={brief ? 'caption' : 'label'} color="muted" style={styles.words}>
-        {brief ? temperature : summary}
+      <Text variant={variant} color="muted">
+        {temperature}
       </Text>
+      {!brief && (
+        <Text variant={variant} color="muted">
+          {sky}
+        </Text>
+      )}
+      {!brief && rainChance > 0 && (
+        <View style={styles.brief}>
+          <Icon name="umbrella-outline" size={16} color="muted" />
+          <Text variant={variant} color="muted">
+            {percent}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  words: { flexShrink: 1 },
+  note: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  brief: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', columnGap: 2 },
 });

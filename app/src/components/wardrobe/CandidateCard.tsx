@@ -24,7 +24,7 @@ export const CandidateCard = memo(function CandidateCard({
 }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { item, garment, wanted, unsure } = candidate;
+  const { item, garment, wanted, doubt } = candidate;
   const cutOut = item.imageUrl === garment.cutoutUrl;
   return (
     <View testID="candidate">
@@ -41,7 +41,6 @@ export const CandidateCard = memo(function CandidateCard({
         </Touch>
         <IconButton
           icon={cutOut ? 'crop' : 'content-cut'}
-          fill="tile"
           label={t(cutOut ? 'wardrobe.useCrop' : 'wardrobe.useCutout')}
           onPress={() =>
             onChange({
@@ -57,8 +56,8 @@ export const CandidateCard = memo(function CandidateCard({
           <Text variant="label" numberOfLines={1}>
             {item.name}
           </Text>
-          <Text variant="caption" color={unsure ? 'danger' : 'muted'} numberOfLines={1}>
-            {t(unsure ? 'wardrobe.notRecognised' : `garments.category.${item.category}`)}
+          <Text variant="caption" color={doubt ? 'danger' : 'muted'} numberOfLines={1}>
+            {t(doubt ?? `garments.category.${item.category}`)}
           </Text>
         </View>
         <IconButton
@@ -82,7 +81,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.backdrop,
   },
   wanted: { borderColor: colors.accent },
-  style: { position: 'absolute', bottom: space.xs, end: space.xs },
+  style: { position: 'absolute', bottom: space.xs, end: space.xs, backgroundColor: colors.screen },
   caption: { minHeight: CAPTION_HEIGHT, flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1 },
 }));

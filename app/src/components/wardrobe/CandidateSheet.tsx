@@ -21,7 +21,7 @@ export function CandidateSheet({ candidate, onChange, onClose }: Props): ReactEl
   const { t } = useTranslation();
   const { item } = candidate;
   const change = (changes: Partial<Candidate['item']>): void =>
-    onChange({ ...candidate, item: { ...item, ...changes }, wanted: true, unsure: false });
+    onChange({ ...candidate, item: { ...item, ...changes }, wanted: true, doubt: undefined });
 
   function retag(tags: Tags): void {
     // A name that the user has not touched follows the tags.

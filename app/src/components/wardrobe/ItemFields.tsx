@@ -1,5 +1,5 @@
 import { defaultTraits, Season, WardrobeItem } from '@outfit/contract';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,11 +13,13 @@ import { TagFields, type Tags } from './TagFields';
 
 const LEVELS = [1, 2, 3, 4, 5];
 
-export function ItemFields({
-  form: { control, setValue },
-}: {
+interface Props {
   form: UseFormReturn<ItemFormInput, unknown, ItemFormOutput>;
-}): ReactElement {
+  /** Shown after the name and status, which are what people change most. */
+  children: ReactNode;
+}
+
+export function ItemFields({ form: { control, setValue }, children }: Props): ReactElement {
   const { t } = useTranslation();
   const values = useWatch({ control }) as ItemFormInput;
   const seasons = values.seasons ?? [];
@@ -56,6 +58,7 @@ export function ItemFields({
           )}
         </PillGroup>
       </Labelled>
+      {children}
       <View style={styles.rows}>
         <TagFields tags={values} onChange={retag} />
       </View>
