@@ -62,6 +62,7 @@ export function openVision({
           args: [await decodePhoto(jpeg, PHOTO_LIMITS.longestSide), { box, mask }],
         }),
       ),
+    findSkin: (photo) => pool.urgently(() => pool.run({ task: 'findSkin', args: [photo] })),
     embedText: (text) => pool.urgently(() => pool.run({ task: 'embedText', args: [text] })),
     close: () => pool.close(),
   };

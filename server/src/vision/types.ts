@@ -1,5 +1,6 @@
 import type { Box, Category, GarmentType } from '@outfit/contract';
 import type { Appearance, ProductReading } from './describe/types';
+import type { Pixels } from './photo/pixels';
 
 /** An upright sRGB JPEG without metadata, at most 2048 px on its longest side. */
 export interface PreparedPhoto {
@@ -47,6 +48,8 @@ export interface Vision {
   readProduct(bytes: Uint8Array, told: Told): Promise<ProductReading>;
   /** The item alone on transparency, as WebP. */
   cutOut(jpeg: Uint8Array, item: Pick<FoundItem, 'box' | 'mask'>): Promise<Uint8Array>;
+  /** Where bare skin is, over the whole photo. */
+  findSkin(photo: Pixels): Promise<Mask>;
   /** A phrase in the space of `Appearance.embedding`. */
   embedText(text: string): Promise<Float32Array>;
   close(): Promise<void>;

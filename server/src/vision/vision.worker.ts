@@ -5,11 +5,12 @@ import type { ProductReading } from './describe/types';
 import { findItems, type Detector } from './detect';
 import { readDrawnBox } from './detect/drawn-box';
 import { loadNetworks } from './detect/networks';
+import { findSkin } from './detect/skin';
 import { modelStore } from './models/store';
 import { cutOut } from './photo/cut-out';
 import type { Pixels } from './photo/pixels';
 import type { Reply, Request } from './thread';
-import type { FoundItem, SeenItem, Told } from './types';
+import type { FoundItem, Mask, SeenItem, Told } from './types';
 
 export interface WorkerSettings {
   modelsDir: string | undefined;
@@ -42,6 +43,7 @@ const tasks = {
 
   readProduct: (picture: Pixels, told: Told): Promise<ProductReading> => describer.readProduct(picture, told),
   cutOut: (photo: Pixels, item: Pick<FoundItem, 'box' | 'mask'>): Promise<Uint8Array> => cutOut(photo, item),
+  findSkin: (photo: Pixels): Promise<Mask> => findSkin(networks, photo),
   embedText: (text: string): Promise<Float32Array> => describer.embedText(text),
 };
 export type Tasks = typeof tasks;

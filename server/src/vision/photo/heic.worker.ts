@@ -2,20 +2,8 @@ import { parentPort, workerData } from 'node:worker_threads';
 import { PHOTO_LIMITS } from '@outfit/contract';
 import decodeHeif from 'heic-decode';
 import sharp from 'sharp';
+import { withProfile } from './colour-profile';
 import type { HeicJob } from './heic';
-
-/** Labels a JPEG with a colour profile. sharp can convert pixels to a profile, but cannot just attach one. */
-function withProfile(jpeg: Buffer, icc: Uint8Array): Buffer {
-  const content = Buffer.concat([Buffer.from('ICC_PROFILE\0\x01\x01'), icc]);
-  const length = content.length + 2;
-  if (length > 0xffff) return jpeg;
-  return Buffer.concat([
-    jpeg.subarray(0, 2),
-    Buffer.of(0xff, 0xe2, length >> 8, length & 0xff),
-    content,
-    jpeg.subarray(2),
-  ]);
-}
 
 async function convert({ bytes, longestSide, icc }: HeicJob): Promise<Buffer | null> {
   const [image] = await decodeHeif.all({ buffer: bytes });
