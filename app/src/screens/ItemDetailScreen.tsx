@@ -77,9 +77,11 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
           lowest={!gone && (Boolean(item) || compared.length > 1) && hasLowestPrice(offer, compared)}
         />
         <Text variant="strong">{offer.title}</Text>
-        <Text variant="label" color="muted">
-          {sellerOf(offer)}
-        </Text>
+        {!offer.sample && (
+          <Text variant="label" color="muted">
+            {sellerOf(offer)}
+          </Text>
+        )}
         <OfferPrice offer={offer} large />
       </View>
       {gone && <Notice icon="cart-off" message={t('offers.gone')} />}

@@ -16,8 +16,9 @@ interface Props extends Marked {
   onPress(): void;
 }
 
-export const sellerOf = ({ brand, store }: Offer): string =>
-  [...new Set([brand, store])].filter(Boolean).join(' · ');
+/** Empty for the sample shop, whose badge says as much. */
+export const sellerOf = ({ brand, store, sample }: Offer): string =>
+  sample ? '' : [...new Set([brand, store])].filter(Boolean).join(' · ');
 
 export function OfferRow({ offer, lowest, onPress }: Props): ReactElement {
   const styles = useStyles();
@@ -26,7 +27,7 @@ export function OfferRow({ offer, lowest, onPress }: Props): ReactElement {
   return (
     <View testID="offer" style={styles.row}>
       <Touch
-        label={[offer.title, sellerOf(offer), formatMoney(offer), ...badges].join(', ')}
+        label={[offer.title, sellerOf(offer), formatMoney(offer), ...badges].filter(Boolean).join(', ')}
         onPress={onPress}
         style={styles.body}
       >
@@ -36,9 +37,11 @@ export function OfferRow({ offer, lowest, onPress }: Props): ReactElement {
           <Text variant="label" numberOfLines={2}>
             {offer.title}
           </Text>
-          <Text variant="caption" color="muted" numberOfLines={1}>
-            {sellerOf(offer)}
-          </Text>
+          {!offer.sample && (
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {sellerOf(offer)}
+            </Text>
+          )}
           <OfferPrice offer={offer} />
         </View>
       </Touch>

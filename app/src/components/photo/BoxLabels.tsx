@@ -66,6 +66,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.small - 2,
     backgroundColor: colors.accent,
   },
-  faded: { opacity: 0.6 },
+  faded: { backgroundColor: colors.productBackdrop },
   unseen: { opacity: 0, pointerEvents: 'none' },
 }));

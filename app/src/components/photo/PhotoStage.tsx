@@ -65,7 +65,12 @@ export function PhotoStage({
 }
 
 const useStyles = themedStyles((colors) => ({
-  stage: { overflow: 'hidden', borderRadius: radius.tile, backgroundColor: colors.tile },
-  photo: { pointerEvents: 'none' },
+  stage: { overflow: 'hidden', borderRadius: radius.tile },
+  photo: {
+    overflow: 'hidden',
+    borderRadius: radius.tile,
+    backgroundColor: colors.tile,
+    pointerEvents: 'none',
+  },
   fill: { flex: 1 },
 }));

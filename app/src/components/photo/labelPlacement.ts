@@ -7,35 +7,43 @@ export interface Label {
 }
 
 const GAP = 3;
-const SMALL_BOX_PENALTY = 20;
 
-/** Around and inside its box, best first. */
+/** Beside the box, inside it, then above or below; earlier spots win a tie. */
 function spotsFor({ box, size }: Label): Point[] {
-  const left = box.x;
-  const right = box.x + box.width;
-  const bottom = box.y + box.height;
-  const rows = [box.y + GAP, bottom - size.height - GAP, box.y - size.height - GAP, bottom + GAP];
-  const middle = box.y + (box.height - size.height) / 2;
+  const [right, bottom] = [box.x + box.width, box.y + box.height];
+  const along = (start: number, room: number, length: number): number[] =>
+    [0, 1, 0.5, 0.25, 0.75].map((share) => start + GAP + share * (room - length - 2 * GAP));
+  const columns = along(box.x, box.width, size.width);
+  const rows = along(box.y, box.height, size.height);
+  const grid = (xs: number[], ys: number[]): Point[] => ys.flatMap((y) => xs.map((x) => ({ x, y })));
   return [
-    ...rows.flatMap((y) => [left + GAP, right - size.width - GAP].map((x) => ({ x, y }))),
-    ...[right + GAP, left - size.width - GAP, left + (box.width - size.width) / 2].map((x) => ({
-      x,
-      y: middle,
-    })),
+    ...grid([box.x - size.width - GAP, right + GAP], rows),
+    ...grid(columns.slice(0, 2), rows),
+    ...grid(columns.slice(0, 3), [box.y - size.height - GAP, bottom + GAP]),
   ];
 }
 
-/** A label should hide little of any small garment, and should not seem to belong to a neighbour. */
+const middleOf = ({ x, y, width, height }: Rect): Rect => ({
+  x: x + width / 2,
+  y: y + height / 2,
+  width: 1,
+  height: 1,
+});
+
+/** A label should hide little of any garment, leave each box's middle free to tap, and not seem to name a neighbour. */
 function cost(rect: Rect, own: Label, labels: Label[]): number {
-  const outside = 1 - areaOf(intersection(rect, own.box)) / areaOf(rect);
-  return labels.reduce((sum, other) => {
-    const covered = areaOf(intersection(rect, other.box));
-    const hidden = covered / areaOf(other.box);
-    const onInnerBox = other !== own && areaOf(other.box) < areaOf(own.box);
-    const onNeighbour = other !== own && !onInnerBox;
-    const misleading = (covered / areaOf(rect)) * (onInnerBox ? 2 : onNeighbour ? 0.3 + outside : 0);
-    return sum + SMALL_BOX_PENALTY * hidden * hidden + misleading;
-  }, outside / 2);
+  const shareIn = (box: Rect): number => areaOf(intersection(rect, box)) / areaOf(rect);
+  const outside = 1 - shareIn(own.box);
+  const costs = labels.map((other) => {
+    const hides = areaOf(intersection(rect, other.box)) / areaOf(other.box);
+    const blocks = intersection(grown(rect, GAP), middleOf(other.box)) ? 2 : 0;
+    if (other === own) return 3 * hides + blocks;
+    const isSmaller = areaOf(other.box) < areaOf(own.box);
+    const misleads = isSmaller ? 2 * shareIn(other.box) : outside * shareIn(other.box);
+    const leansOn = intersection(grown(rect, 3 * GAP), other.box) ? 0.4 * outside : 0;
+    return 3 * hides + blocks + misleads + leansOn;
+  });
+  return costs.reduce((sum, each) => sum + each);
 }
 
 /**
@@ -61,7 +69,7 @@ export function placeLabels(labels: Label[], bounds: Rect): Map<string, Rect> {
         height,
       }))
       .filter((rect) => ![...placed.values()].some((other) => intersection(grown(rect, GAP / 2), other)))
-      .map((rect, rank) => ({ rect, cost: cost(rect, label, visible) + rank / 100 }))
+      .map((rect, rank) => ({ rect, cost: cost(rect, label, visible) + rank / 1000 }))
       .sort((a, b) => a.cost - b.cost);
     if (best) placed.set(label.id, best.rect);
   }

@@ -44,7 +44,6 @@ export function OutfitSection({
   const [shopping, setShopping] = useState(false);
   const [recreating, setRecreating] = useState(false);
   const { person, items } = outfit;
-  const isLook = !matching && items.length > 1;
 
   async function recreate(): Promise<void> {
     setRecreating(true);
@@ -69,6 +68,14 @@ export function OutfitSection({
           {person === null ? t('results.otherPieces') : t('results.person', { number: formatNumber(number) })}
         </Text>
       )}
+      {items.length > 1 && (matching || items.some(({ offers }) => offers.length > 0)) && (
+        <Button
+          icon="shopping-outline"
+          label={t('results.wholeLook')}
+          disabled={matching}
+          onPress={() => setShopping(true)}
+        />
+      )}
       {items.map((item) => (
         <ItemCard
           key={item.id}
@@ -77,10 +84,7 @@ export function OutfitSection({
           onPress={() => onSelect(item)}
         />
       ))}
-      {isLook && items.some(({ offers }) => offers.length > 0) && (
-        <Button icon="shopping-outline" label={t('results.wholeLook')} onPress={() => setShopping(true)} />
-      )}
-      {isLook && ownsClothes && (
+      {items.length > 1 && !matching && ownsClothes && (
         <Button
           kind="secondary"
           icon="wardrobe-outline"

@@ -21,7 +21,7 @@ export interface ShownPhoto extends ScanPhoto {
 const USUAL_SIZE = { width: 3, height: 4 };
 const LEAST_HEIGHT = 160;
 /** Leaves the first item in view under the photo. */
-const SHARE_OF_WINDOW = 0.54;
+const SHARE_OF_WINDOW = 0.52;
 
 export function useResultsPhoto(scan: ScanEntry | undefined): ShownPhoto {
   const window = useWindowDimensions();
@@ -33,7 +33,11 @@ export function useResultsPhoto(scan: ScanEntry | undefined): ShownPhoto {
   const aspect = size.width / size.height;
   const width = Math.min(window.width, COLUMN_WIDTH) - 2 * (space.edge + Math.max(insets.left, insets.right));
   const height = Math.round(clamp(width / aspect, LEAST_HEIGHT, window.height * SHARE_OF_WINDOW));
-  const beingRead = (scan?.status === 'uploading' || scan?.status === 'analysing') && !result?.items.length;
+  const busy =
+    scan?.status === 'queued'
+      ? scan.unprepared
+      : scan?.status === 'uploading' || scan?.status === 'analysing';
+  const beingRead = Boolean(busy) && !result?.items.length;
   return { uri, aspect, viewport: useViewport({ width, height }, aspect), beingRead, onSize };
 }
 

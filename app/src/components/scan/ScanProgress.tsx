@@ -13,18 +13,19 @@ export function ScanProgress({ scan }: { scan: ScanEntry }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const offline = !useAppSelector(selectOnline);
-  const step = scan.unprepared && !offline ? 'uploading' : scan.status;
+  // Until its photo is stored, a scan is not safely queued.
+  const waiting = offline && !scan.unprepared;
   return (
     <View role="status" aria-live="polite" style={styles.progress}>
       <View style={styles.line}>
-        {offline ? (
+        {waiting ? (
           <Icon name="cloud-off-outline" color="muted" />
         ) : (
           <ActivityIndicator aria-hidden color={colors.muted} />
         )}
-        <Text variant="strong">{t(`scan.status.${step}`)}</Text>
+        <Text variant="strong">{t(scan.unprepared ? 'common.loading' : `scan.status.${scan.status}`)}</Text>
       </View>
-      {offline && (
+      {waiting && (
         <Text variant="label" color="muted" centered>
           {t(scan.status === 'analysing' ? 'errors.offline' : 'scan.waitsOffline')}
         </Text>

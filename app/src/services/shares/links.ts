@@ -1,5 +1,5 @@
-const LINK = /https?:\/\/[^\s<>"“”]+/i;
-const SENTENCE_PUNCTUATION = /[.,;:!?'’»\]。、،]/;
+const LINK = /https?:\/\/[^\s<>"“”。、，]+/i;
+const SENTENCE_PUNCTUATION = /[.,;:!?'’»\]،]/;
 
 /** The first link in a shared message, without the punctuation of the sentence around it. */
 export function linkIn(text: string): string | undefined {
