@@ -8,7 +8,7 @@ import { tokens } from '../server/src/accounts/tables';
 import { startOpenIdProvider } from '../server/test/outside/openid';
 import type { TestUser } from '../server/test/support';
 import { codeIn } from '../server/test/support/client';
-import { wardrobeItem } from '../server/test/support/samples';
+import { anItem } from '../server/test/support/records';
 import { openTab, press, startTestApp, type TestApp } from './support';
 
 let app: TestApp;
@@ -43,7 +43,7 @@ const keptOnDevice = async (page: Page) =>
   JSON.stringify(await page.context().storageState({ indexedDB: true }));
 
 async function settingsWithWardrobe(user: TestUser) {
-  await user.call(SYNC_ROUTES.wardrobe.push, { body: { records: [wardrobeItem('Green coat')] } });
+  await user.call(SYNC_ROUTES.wardrobe.push, { body: { records: [anItem({ name: 'Green coat' })] } });
   const page = await app.open(user);
   await openTab(page, 'Settings');
   await expect.poll(() => keptOnDevice(page)).toContain('Green coat');

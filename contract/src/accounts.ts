@@ -40,6 +40,13 @@ export const Profile = z.object({
 });
 export type Profile = z.infer<typeof Profile>;
 
+const DEPARTMENTS = { feminine: 'women', masculine: 'men', neutral: undefined } as const;
+
+/** Whose products to offer; nothing means everybody's. */
+export const departmentFor = (
+  profile?: Pick<Profile, 'genderPresentation'> | null,
+): 'women' | 'men' | undefined => DEPARTMENTS[profile?.genderPresentation ?? 'neutral'];
+
 export const Session = z.object({ accessToken: z.string(), refreshToken: z.string(), userId: Id });
 export type Session = z.infer<typeof Session>;
 

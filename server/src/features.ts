@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts';
+import { analysisFeature } from './analysis';
 import { backupFeature } from './backup';
 import { chatFeature, readOccasion } from './chat';
 import type { Feature } from './feature';
@@ -22,14 +23,15 @@ export async function composeFeatures(platform: Platform): Promise<Feature[]> {
     Object.assign({}, ...(await Promise.all(features.map((feature) => feature.exportAccount?.(userId)))));
 
   add(accountsFeature(platform, { exportAccount }));
-  const { notify } = add(notificationsFeature(platform));
+  const { notify, notifyAll } = add(notificationsFeature(platform));
   add(shopsFeature(platform));
-  add(trendsFeature(platform, { notify }));
+  add(trendsFeature(platform, { notifyAll }));
   add(scansFeature(platform, { notify }));
   add(syncFeature(platform));
   add(picturesFeature(platform));
   const { forecaster } = add(outfitsFeature(platform, { readOccasion }));
   add(chatFeature(platform, { forecaster }));
+  add(analysisFeature(platform));
   add(backupFeature(platform));
   return features;
 }

@@ -8,15 +8,16 @@ import {
   putProfile,
   refreshSession,
   registerDevice,
-  sendEmailCode,
   SYNC_ROUTES,
 } from '@outfit/contract';
 import { sql } from 'drizzle-orm';
 import { unzipSync } from 'fflate';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { startTestServer, type TestServer, type TestUser } from '../../test/support';
-import { blankPhoto, scanPhoto, wardrobeItem } from '../../test/support/samples';
+import { anItem } from '../../test/support/records';
+import { blankPhoto, scanPhoto } from '../../test/support/samples';
 import { userKey } from '../files';
+import { issueCode } from './email-codes';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
@@ -67,10 +68,10 @@ describe('leaving', () => {
     await user.call(putProfile, { body: { city: 'Porto' } });
     await user.call(putNotificationPrefs, { body: prefs });
     await user.call(registerDevice, { body: { platform: 'ios', token: user.userId } });
-    await user.call(SYNC_ROUTES.wardrobe.push, { body: { records: [wardrobeItem(itemName)] } });
+    await user.call(SYNC_ROUTES.wardrobe.push, { body: { records: [anItem({ name: itemName })] } });
     await scanPhoto(user, await blankPhoto());
     await vi.waitUntil(async () => (await user.call(listNotices)).notices.length > 0, 30_000);
-    await server.anonymous.call(sendEmailCode, { body: { email: user.email } });
+    await issueCode(server.platform.db, user.email, async () => {});
     return user;
   }
 

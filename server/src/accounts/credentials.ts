@@ -24,7 +24,7 @@ export async function userOfCredentials(db: Db, providers: Providers, given: Cre
 
   const identity = await provider.verifyToken(given);
   // Known by its claims, since one signature can be spelled in several ways.
-  const [, claims] = given.idToken.split('.');
+  const [, claims = ''] = given.idToken.split('.');
   if (!(await isFirstUse(db, claims, fromNow(2 * ID_TOKEN_MAX_AGE_SECONDS * 1000)))) {
     throw new ApiError('provider_refused', 'This token has been used already.');
   }

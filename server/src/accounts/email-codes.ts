@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import type { Db } from '../db';
 import { ApiError } from '../http/api-error';
 import { hashOf } from './secrets';
@@ -41,7 +41,7 @@ export async function issueCode(
   deliver: (code: string) => Promise<void>,
 ): Promise<void> {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const [{ id }] = await withCodesOf(db, email, async (tx, codes) => {
+  const [sent] = await withCodesOf(db, email, async (tx, codes) => {
     refuseTooManySends(codes);
     return tx
       .insert(emailCodes)
@@ -52,7 +52,7 @@ export async function issueCode(
     await deliver(code);
   } catch (error) {
     // An outage of the mail server must not use up the sends, but a code that was guessed at still counts.
-    await db.delete(emailCodes).where(sql`${emailCodes.id} = ${id} and ${emailCodes.guesses} = 0`);
+    await db.delete(emailCodes).where(and(eq(emailCodes.id, sent!.id), eq(emailCodes.guesses, 0)));
     throw error;
   }
 }

@@ -42,8 +42,8 @@ export async function findSession(
 
 export const startSession = (db: Db, userId: string): Promise<Session> =>
   db.transaction(async (tx) => {
-    const [{ id }] = await tx.insert(sessions).values({ userId }).returning();
-    return issueTokens(tx, { sessionId: id, userId });
+    const [session] = await tx.insert(sessions).values({ userId }).returning();
+    return issueTokens(tx, { sessionId: session!.id, userId });
   });
 
 export async function closeSession(db: Db, refreshToken: string): Promise<void> {

@@ -7,12 +7,12 @@ import { identities, users } from './tables';
 
 /** The account of a verified address, made if need be. Without an address it is always a new account. */
 export async function userOfAddress(db: Db, email: string | undefined): Promise<string> {
-  const [{ id }] = await db
+  const [user] = await db
     .insert(users)
     .values({ email })
     .onConflictDoUpdate({ target: users.email, set: { email: sql`excluded.email` } })
     .returning();
-  return id;
+  return user!.id;
 }
 
 export const userOfIdentity = (db: Db, provider: Provider, identity: Identity): Promise<string> =>

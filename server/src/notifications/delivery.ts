@@ -1,36 +1,38 @@
-import { type News, wordNews } from '@outfit/contract';
-import { readProfile } from '../accounts/profile';
+import { type Language, type News, wordNews } from '@outfit/contract';
+import pMap from 'p-map';
 import { fromNow } from '../accounts/time';
 import { translatorFor } from '../i18n';
 import { defineJob } from '../jobs';
 import type { Platform } from '../platform';
 import type { PushOutcome, PushSenders } from '../push';
-import { type Device, devicesOf, forgetDevice } from './devices';
-import { leaveNotice } from './notices';
-import { readPrefs } from './prefs';
+import { type Device, forgetDevice } from './devices';
+import { leaveNotices, type Message } from './notices';
+import { readRecipients } from './recipients';
 
 export type Delivery = 'off' | 'pushed' | 'delayed' | 'notice';
 
-export interface Message {
-  userId: string;
-  news: News;
-}
-
 export const secondTryJob = defineJob<Message>('notifications-second-try');
 
-/** Pushes to each of the user's phones. If none takes it, at a busy service's second try too, it waits in the app. */
+const USERS_AT_ONCE = 32;
+
+/**
+ * Pushes each message, of which a user has at most one, to that user's phones. If none takes it,
+ * at a busy service's second try too, it waits in the app.
+ */
 export async function deliver(
   { db, jobs, log }: Platform,
   senders: PushSenders,
-  { userId, news }: Message,
+  messages: Message[],
   { lastTry }: { lastTry: boolean },
-): Promise<Delivery> {
-  if (!(await readPrefs(db, userId))[news.category]) return 'off';
+): Promise<Delivery[]> {
+  const recipients = await readRecipients(
+    db,
+    messages.map(({ userId }) => userId),
+  );
 
-  async function pushTo(device: Device): Promise<PushOutcome | undefined> {
+  async function pushTo(device: Device, news: News, language: Language): Promise<PushOutcome | undefined> {
     const sender = senders[device.platform];
     if (!sender) return undefined;
-    const language = (await readProfile(db, userId))?.language ?? device.language;
     const words = wordNews(news, await translatorFor(language), language);
     const outcome = await sender.send(device.token, { ...words, category: news.category, data: news });
     if (outcome.status === 'gone') await forgetDevice(db, device.token);
@@ -39,13 +41,25 @@ export async function deliver(
     return outcome;
   }
 
-  const outcomes = await Promise.all((await devicesOf(db, userId)).map(pushTo));
-  if (outcomes.some((outcome) => outcome?.status === 'sent')) return 'pushed';
-  const pauses = outcomes.flatMap((outcome) => (outcome?.status === 'busy' ? outcome.retryAfterSeconds : []));
-  if (pauses.length > 0 && !lastTry) {
+  async function send({ userId, news }: Message): Promise<Delivery> {
+    const recipient = recipients.get(userId);
+    if (!recipient?.prefs[news.category]) return 'off';
+    const outcomes = await Promise.all(
+      recipient.devices.map((device) => pushTo(device, news, recipient.language ?? device.language)),
+    );
+    if (outcomes.some((outcome) => outcome?.status === 'sent')) return 'pushed';
+    const pauses = outcomes.flatMap((outcome) =>
+      outcome?.status === 'busy' ? outcome.retryAfterSeconds : [],
+    );
+    if (pauses.length === 0 || lastTry) return 'notice';
     await jobs.enqueue(secondTryJob, { userId, news }, { startAfter: fromNow(Math.max(...pauses) * 1000) });
     return 'delayed';
   }
-  await leaveNotice(db, userId, news);
-  return 'notice';
+
+  const deliveries = await pMap(messages, send, { concurrency: USERS_AT_ONCE });
+  await leaveNotices(
+    db,
+    messages.filter((_, index) => deliveries[index] === 'notice'),
+  );
+  return deliveries;
 }

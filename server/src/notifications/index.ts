@@ -16,15 +16,18 @@ import type { Platform } from '../platform';
 import { openPush } from '../push';
 import { deliver, type Delivery, secondTryJob } from './delivery';
 import { devicesOf, saveDevice } from './devices';
-import { readNotices, removeNotice } from './notices';
+import { type Message, readNotices, removeNotice } from './notices';
 import { readPrefs, storedPrefs } from './prefs';
 
-export type { Delivery };
+export type { Delivery, Message };
+export type NotifyAll = (messages: Message[]) => Promise<Delivery[]>;
 export type Notify = (userId: string, news: News) => Promise<Delivery>;
 
-export function notificationsFeature(platform: Platform): Feature & { notify: Notify } {
+export function notificationsFeature(platform: Platform): Feature & { notify: Notify; notifyAll: NotifyAll } {
   const { db } = platform;
   const senders = openPush(platform.env);
+
+  const notifyAll: NotifyAll = (messages) => deliver(platform, senders, messages, { lastTry: false });
 
   function routes(api: Api): void {
     api.route(getNotificationPrefs, async ({ userId }) => ({ ...(await readPrefs(db, userId)), userId }));
@@ -43,10 +46,11 @@ export function notificationsFeature(platform: Platform): Feature & { notify: No
 
   return {
     routes,
-    notify: (userId, news) => deliver(platform, senders, { userId, news }, { lastTry: false }),
+    notifyAll,
+    notify: async (userId, news) => (await notifyAll([{ userId, news }]))[0]!,
     jobs: [
       secondTryJob.handle(
-        async (message) => void (await deliver(platform, senders, message, { lastTry: true })),
+        async (message) => void (await deliver(platform, senders, [message], { lastTry: true })),
       ),
     ],
     exportAccount: async (userId) => ({

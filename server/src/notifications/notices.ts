@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { News, Notice } from '@outfit/contract';
-import { and, desc, eq, gt } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { DAY, fromNow } from '../accounts/time';
 import type { Db } from '../db';
@@ -10,16 +10,40 @@ import { notices } from './tables';
 
 const SHOWN_FOR = 3 * DAY;
 
-export const leaveNotice = (db: Db, userId: string, news: News): Promise<void> =>
-  db.transaction(async (tx) => {
-    const [stillHere] = await tx.select().from(users).where(eq(users.id, userId)).for('key share');
-    if (!stillHere) return;
-    const notice = { id: randomUUID(), news, createdAt: new Date() };
+export interface Message {
+  userId: string;
+  news: News;
+}
+
+export async function leaveNotices(db: Db, messages: Message[]): Promise<void> {
+  if (messages.length === 0) return;
+  await db.transaction(async (tx) => {
+    // An account may have been deleted while its pushes were being tried.
+    const userIds = messages.map(({ userId }) => userId);
+    const present = await tx
+      .select({ id: users.id })
+      .from(users)
+      .where(inArray(users.id, userIds))
+      .for('key share');
+    const stillHere = new Set(present.map(({ id }) => id));
+    const rows = messages
+      .filter(({ userId }) => stillHere.has(userId))
+      .map((message) => ({
+        ...message,
+        category: message.news.category,
+        id: randomUUID(),
+        createdAt: new Date(),
+      }));
+    if (rows.length === 0) return;
     await tx
       .insert(notices)
-      .values({ userId, category: news.category, ...notice })
-      .onConflictDoUpdate({ target: [notices.userId, notices.category], set: notice });
+      .values(rows)
+      .onConflictDoUpdate({
+        target: [notices.userId, notices.category],
+        set: { id: sql`excluded.id`, news: sql`excluded.news`, createdAt: sql`excluded.created_at` },
+      });
   });
+}
 
 export async function readNotices(db: Db, userId: string): Promise<Notice[]> {
   const prefs = await readPrefs(db, userId);

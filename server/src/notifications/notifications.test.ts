@@ -146,3 +146,7 @@ test('the app keeps the latest notice of each category until it is dismissed or 
   await toggle(user, { trends: false });
   expect(await noticesOf(user)).toEqual([]);
 });
+
+test('news for an account that has just been deleted is dropped', async () => {
+  expect(await notify(randomUUID(), SCAN)).toBe('off');
+});

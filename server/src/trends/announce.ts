@@ -1,13 +1,13 @@
+import { type Department, departmentFor, type Profile } from '@outfit/contract';
 import type { Command } from 'commander';
-import { gt } from 'drizzle-orm';
-import pMap from 'p-map';
+import { eq, gt } from 'drizzle-orm';
 import { z } from 'zod';
-import { users } from '../accounts/tables';
+import { profiles, users } from '../accounts/tables';
 import type { Db } from '../db';
-import type { Delivery, Notify } from '../notifications';
-import { readShopper } from '../scans/shopper';
+import type { Delivery, Message, NotifyAll } from '../notifications';
 import { defineTask, type RunTask, type Terminal } from '../task';
 import type { TrendsFor } from './cache';
+import type { Trend } from './counting';
 
 export const announceTask = defineTask('trends notify', z.object({}));
 
@@ -22,20 +22,25 @@ export function addTrendCommands(program: Command, run: RunTask): void {
 
 const PAGE = 500;
 
-async function* everyUser(db: Db): AsyncGenerator<string> {
-  for (let last: string | undefined; ;) {
-    const after = last === undefined ? undefined : gt(users.id, last);
-    const page = await db.select({ id: users.id }).from(users).where(after).orderBy(users.id).limit(PAGE);
-    yield* page.map(({ id }) => id);
-    if (page.length < PAGE) return;
-    last = page[PAGE - 1].id;
-  }
+async function* pagesOfUsers(db: Db): AsyncGenerator<{ id: string; profile: Profile | null }[]> {
+  let last: string | undefined;
+  do {
+    const page = await db
+      .select({ id: users.id, profile: profiles.profile })
+      .from(users)
+      .leftJoin(profiles, eq(profiles.userId, users.id))
+      .where(last === undefined ? undefined : gt(users.id, last))
+      .orderBy(users.id)
+      .limit(PAGE);
+    yield page;
+    last = page[PAGE - 1]?.id;
+  } while (last);
 }
 
 export async function announceTrends(
   db: Db,
   trendsFor: TrendsFor,
-  notify: Notify,
+  notifyAll: NotifyAll,
   terminal: Terminal,
 ): Promise<void> {
   const tally: Record<Delivery | 'nothing', number> = {
@@ -45,14 +50,20 @@ export async function announceTrends(
     off: 0,
     nothing: 0,
   };
+  const tops = new Map<Department | undefined, Trend | undefined>();
 
-  async function tell(userId: string): Promise<void> {
-    const [top] = await trendsFor((await readShopper(db, userId)).department);
-    const outcome = top ? await notify(userId, { category: 'trends', trendId: top.id }) : 'nothing';
-    tally[outcome]++;
+  for await (const page of pagesOfUsers(db)) {
+    terminal.signal.throwIfAborted();
+    const messages: Message[] = [];
+    for (const { id: userId, profile } of page) {
+      const department = departmentFor(profile);
+      if (!tops.has(department)) tops.set(department, (await trendsFor(department))[0]);
+      const top = tops.get(department);
+      if (top) messages.push({ userId, news: { category: 'trends', trendId: top.id } });
+      else tally.nothing++;
+    }
+    for (const delivery of await notifyAll(messages)) tally[delivery]++;
   }
-
-  await pMap(everyUser(db), tell, { concurrency: 8, signal: terminal.signal });
   terminal.result(
     `Pushed: ${tally.pushed}. To be tried again: ${tally.delayed}. Left in the app: ${tally.notice}. ` +
       `Trends off: ${tally.off}. Nothing to tell: ${tally.nothing}.`,

@@ -37,12 +37,12 @@ async function countScanners(db: Db): Promise<Map<TrendId, number>> {
 
 /** Those that can be bought: first the most scanned, then those with most new products, one of each type. */
 export async function countTrends(db: Db, department: Department | undefined): Promise<Trend[]> {
-  const [{ latest }] = await db
+  const [newest] = await db
     .select({ latest: max(products.createdAt) })
     .from(products)
     .where(offeredTo(department));
-  if (!latest) return [];
-  const isNew = gt(products.createdAt, new Date(latest.getTime() - NEW_WITHIN));
+  if (!newest?.latest) return [];
+  const isNew = gt(products.createdAt, new Date(newest.latest.getTime() - NEW_WITHIN));
   const arrivals = count(sql`case when ${isNew} then 1 end`);
   const stocked = await db
     .select({

@@ -11,7 +11,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import type { Feature } from '../feature';
 import type { Api } from '../http/api';
 import { translatorFor } from '../i18n';
-import type { Notify } from '../notifications';
+import type { NotifyAll } from '../notifications';
 import type { Platform } from '../platform';
 import { readShopper } from '../scans/shopper';
 import { offerColumns, offerFields, productPictureUrl } from '../shops/offer-fields';
@@ -24,7 +24,7 @@ export { addTrendCommands } from './announce';
 
 const MOST_OFFERS = 30;
 
-export function trendsFeature({ db }: Platform, { notify }: { notify: Notify }): Feature {
+export function trendsFeature({ db }: Platform, { notifyAll }: { notifyAll: NotifyAll }): Feature {
   const trendsFor = cachedTrends(db);
 
   function routes(api: Api): void {
@@ -67,6 +67,6 @@ export function trendsFeature({ db }: Platform, { notify }: { notify: Notify }):
 
   return {
     routes,
-    tasks: [announceTask.handle((_, terminal) => announceTrends(db, trendsFor, notify, terminal))],
+    tasks: [announceTask.handle((_, terminal) => announceTrends(db, trendsFor, notifyAll, terminal))],
   };
 }

@@ -20,7 +20,7 @@ export interface ProviderRules {
   /** Every spelling of the issuer; the first is its address. */
   issuers: string[];
   /** The browser flow's client first, then those of native apps. */
-  clientIds: string[];
+  clientIds: [string, ...string[]];
   authorizeParameters: Record<string, string>;
   clientSecret(clientId: string): Promise<string>;
   vouchesForEmail(claims: JWTPayload): boolean;
