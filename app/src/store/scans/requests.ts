@@ -31,12 +31,14 @@ export const loadScans =
     const knownBefore = selectScans(getState()).filter(isOnServer);
     const page = await forThisAccount(getState, call(listScans, { query: { cursor: after } }));
     dispatch(pageReceived({ ...page, after }));
-    if (after) return;
-    // What the newest page should hold and does not was deleted on another device.
+    // What this page should hold and does not was deleted on another device.
     const listed = new Set(page.scans.map(({ id }) => id));
-    const reach = page.cursor ? Date.parse(page.scans.at(-1)!.createdAt) : -Infinity;
+    const times = page.scans.map(({ createdAt }) => Date.parse(createdAt));
+    const newest = after ? Math.max(...times) : Infinity;
+    const oldest = page.cursor ? Math.min(...times) : -Infinity;
     const missing = knownBefore.filter(
-      ({ id, createdAt }) => !listed.has(id) && Date.parse(createdAt) > reach,
+      ({ id, storedAt = '' }) =>
+        !listed.has(id) && Date.parse(storedAt) > oldest && Date.parse(storedAt) < newest,
     );
     if (missing.length > 0) dispatch(scansRemoved(missing.map(({ id }) => id)));
   };

@@ -13,6 +13,8 @@ export interface ScanEntry {
   /** Its photo is still being converted, or was refused. */
   unprepared?: boolean;
   outgoing?: Outgoing;
+  /** When the server took it, by the server's clock. */
+  storedAt?: string;
   /** The server's revision, once it has been heard. */
   revision?: number;
   itemCount?: number;
@@ -38,10 +40,18 @@ const initialState: ScansState = { entries: {}, results: {}, deleted: {} };
 
 function hear(state: ScansState, scan: Scan, itemCount: number): void {
   const { id, source, createdAt, status, errorCode, revision } = scan;
-  const known = state.entries[id];
   // A scan keeps the moment it was taken, however long it waited to be sent.
-  if (known) Object.assign(known, { status, errorCode, revision, itemCount });
-  else state.entries[id] = { id, source, createdAt, status, errorCode, revision, itemCount };
+  state.entries[id] = {
+    id,
+    source,
+    createdAt,
+    ...state.entries[id],
+    status,
+    errorCode,
+    revision,
+    itemCount,
+    storedAt: createdAt,
+  };
 }
 
 export const isOnServer = (entry: ScanEntry): boolean => !entry.unprepared && !entry.outgoing;
