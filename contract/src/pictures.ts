@@ -11,6 +11,8 @@ export const PicturedGarment = z.object({
   pattern: Pattern,
   cutoutUrl: z.string(),
   cropUrl: z.string(),
+  /** Whichever of the two is likely to look better. */
+  imageUrl: z.string(),
 });
 export type PicturedGarment = z.infer<typeof PicturedGarment>;
 

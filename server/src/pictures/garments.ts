@@ -7,6 +7,14 @@ import { keepPicture, shrink } from './store';
 
 type Studio = Pick<Platform, 'db' | 'files' | 'vision'>;
 
+const LEAST_COVERAGE = 0.25;
+
+/** Clothes that are mostly hidden come out as scraps. A pair of shoes or a necklace fills little of its box anyway. */
+export function isInScraps({ category, mask }: Pick<SeenItem, 'category' | 'mask'>): boolean {
+  if (['shoes', 'bag', 'accessory'].includes(category)) return false;
+  return mask.data.reduce((sum, value) => sum + value, 0) < LEAST_COVERAGE * 255 * mask.data.length;
+}
+
 /** Keeps both pictures, since only the user can tell whether the cut-out came out well. */
 export async function pictureGarment(
   studio: Studio,
@@ -19,13 +27,16 @@ export async function pictureGarment(
     cropPhoto(jpeg, box).then(shrink),
   ]);
   const { type, color, pattern } = appearance;
+  const cutoutUrl = await keepPicture(studio, userId, { webp: cutout, seen: appearance });
+  const cropUrl = await keepPicture(studio, userId, { webp: crop, seen: appearance });
   return {
     category,
     type,
     color,
     pattern,
-    cutoutUrl: await keepPicture(studio, userId, { webp: cutout, seen: appearance }),
-    cropUrl: await keepPicture(studio, userId, { webp: crop, seen: appearance }),
+    cutoutUrl,
+    cropUrl,
+    imageUrl: isInScraps({ category, mask }) ? cropUrl : cutoutUrl,
   };
 }
 

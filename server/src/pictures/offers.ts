@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import sharp from 'sharp';
 import { productPictureKey } from '../shops/offer-fields';
 import { products } from '../shops/tables';
 import { EMBEDDER_ID } from '../vision/describe/types';
@@ -26,7 +27,9 @@ async function copyProductPicture(
     product?.embedderId === EMBEDDER_ID
       ? { ...product.appearance, embedding: Float32Array.from(product.embedding) }
       : undefined;
-  return keepPicture(storage, userId, { id, webp: await shrink(jpeg), seen });
+  // Without the shop's wide margins, a piece is as large in a look as its neighbours.
+  const trimmed = await sharp(jpeg).trim({ threshold: 4 }).png({ compressionLevel: 0 }).toBuffer();
+  return keepPicture(storage, userId, { id, webp: await shrink(trimmed), seen });
 }
 
 /** Copies those of the paths that are shops' pictures, and returns the path of each copy by its original's. */

@@ -80,8 +80,8 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.inverse,
   },
   top: { marginTop: space.xl },
-  // Clear of the tab bar and of a screen's footer.
-  bottom: { marginBottom: 84 },
+  // Clear of the tab bar with the add button above it, and of a screen's footer.
+  bottom: { marginBottom: 144 },
   message: { flex: 1, paddingVertical: space.md },
   action: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
 }));

@@ -27,9 +27,11 @@ export function PlanCard({ plan, onPress }: Props): ReactElement {
   const name = special
     ? planName(plan, t)
     : saved?.stylebook.title || (pieces.length === 0 && planName(plan, t));
-  const state = plan.worn
-    ? t('planner.worn')
+  const toBuy = pieces.some(({ item, piece }) => (item ? item.status === 'wishlist' : piece.offer));
+  const obstacle = toBuy
+    ? t('planner.toBuy')
     : pieces.some(({ item }) => item?.inWash) && t('wardrobe.inWash');
+  const state = plan.worn ? t('planner.worn') : obstacle;
 
   return (
     <Touch

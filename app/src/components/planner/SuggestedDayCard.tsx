@@ -19,9 +19,16 @@ interface Props {
   children?: ReactNode;
 }
 
-export function SuggestedDayCard({ day: { date, look, reasons, weather }, children }: Props): ReactElement {
+export function SuggestedDayCard({
+  day: { date, look, reasons, missing, weather },
+  children,
+}: Props): ReactElement {
   const wording = useWording();
   const pieces = useShownPieces(look?.pieces);
+  const lacking = missing.map(({ type }) => wording.t(`garments.type.${type}`)).join(' · ');
+  const lines = reasons
+    .filter(({ key }) => key !== 'reasons.missing')
+    .map((reason) => wordReason(reason, wording));
   return (
     <View testID={`suggestion-${date}`} style={styles.card}>
       {look && (
@@ -34,11 +41,12 @@ export function SuggestedDayCard({ day: { date, look, reasons, weather }, childr
           {formatDay(date, { weekday: 'long', day: 'numeric', month: 'short' })}
         </Text>
         {weather && <WeatherNote weather={weather} />}
-        {reasons.map((reason, index) => (
-          <Text key={index} variant="label" color="muted">
-            {wordReason(reason, wording)}
+        {lines.map((line) => (
+          <Text key={line} variant="label" color="muted">
+            {line}
           </Text>
         ))}
+        {lacking ? <Text variant="label">{wording.t('reasons.missing', { type: lacking })}</Text> : null}
         <View style={styles.actions}>{children}</View>
       </View>
     </View>

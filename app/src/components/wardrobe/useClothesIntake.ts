@@ -30,7 +30,7 @@ async function candidatesIn(picked: PickedPhoto, signal: AbortSignal): Promise<C
   const { garments, recognised } = await call(pictureClothes, { upload: {} }, { image: file, signal });
   return garments.map((garment) => ({
     garment,
-    item: newItem(garment, recognised ? garment.cutoutUrl : garment.cropUrl),
+    item: newItem(garment, recognised ? garment.imageUrl : garment.cropUrl),
     wanted: recognised,
     doubt: recognised ? undefined : 'wardrobe.notRecognised',
   }));

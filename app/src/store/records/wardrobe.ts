@@ -44,7 +44,7 @@ const itemFromOffer = (offer: Offer, tags: Tags): Draft<'wardrobe'> => ({
 
 async function itemFromScan({ scanId, id }: DetectedItem): Promise<Draft<'wardrobe'>> {
   const garment = await call(pictureScanItem, { body: { scanId, itemId: id } });
-  return newItem(garment, garment.cutoutUrl);
+  return newItem(garment, garment.imageUrl);
 }
 
 export type WardrobeSource =
