@@ -67,7 +67,7 @@ export const sendChatMessage = route({
 export const listChatMessages = route({
   method: 'GET',
   path: '/chat/threads/:id/messages',
-  summary: "A thread's latest 400 messages, oldest first",
+  summary: "A thread's latest 100 messages, oldest first",
   params: IdParams,
   response: z.object({ messages: z.array(ChatMessage) }),
 });

@@ -1,5 +1,6 @@
+import { ChatThreadScreen } from '../screens/ChatThreadScreen';
 import type { ScreensOf } from './types';
 
-export type ChatParams = {};
+export type ChatParams = { ChatThread: { id: string } };
 
-export const chatScreens: ScreensOf<ChatParams> = {};
+export const chatScreens: ScreensOf<ChatParams> = { ChatThread: ChatThreadScreen };

@@ -7,11 +7,12 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { accountSlice } from './accountSlice';
+import { chatSlice } from './chatSlice';
 import { accountClosed, deviceSlice } from './deviceSlice';
 import { recordsSlice } from './records/slice';
 import { scansSlice } from './scans/slice';
 
-const slices = combineSlices(deviceSlice, scansSlice, recordsSlice, accountSlice);
+const slices = combineSlices(deviceSlice, scansSlice, recordsSlice, accountSlice, chatSlice);
 
 export type RootState = ReturnType<typeof slices>;
 export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;

@@ -63,7 +63,7 @@ export function chatFeature(platform: Platform, { forecaster }: { forecaster: Fo
       );
       api.route(listChatThreads, async ({ userId }) => ({ threads: await listThreads(db, userId, 500) }));
       api.route(listChatMessages, async ({ userId, params }) => ({
-        messages: (await listExchanges(db, { userId, threadId: params.id }, 200)).flatMap(messagesOf),
+        messages: (await listExchanges(db, { userId, threadId: params.id }, 50)).flatMap(messagesOf),
       }));
       api.route(deleteChatThread, async ({ userId, params }) => {
         const key = { userId, threadId: params.id };

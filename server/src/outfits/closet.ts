@@ -1,6 +1,7 @@
 import {
   daysBetween,
   type Department,
+  departmentFor,
   type Look,
   Occasion,
   type Piece,
@@ -46,9 +47,8 @@ export interface ClosetRecords {
   stylebooks?: Stylebook[];
 }
 
-function departmentOf({ genderPresentation }: Wearer, owned: Garment[]): Department | undefined {
-  if (genderPresentation)
-    return ({ feminine: 'women', masculine: 'men', neutral: undefined } as const)[genderPresentation];
+function departmentOf(wearer: Wearer, owned: Garment[]): Department | undefined {
+  if (wearer.genderPresentation) return departmentFor(wearer);
   return owned.some((garment) => isOneOf(garment, WOMENSWEAR)) ? 'women' : undefined;
 }
 

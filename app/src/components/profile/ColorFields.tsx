@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n';
 import { radius } from '../../styles/theme';
+import { Palette } from '../analysis/Palette';
+import { SelfieAnalysis } from '../analysis/SelfieAnalysis';
 import { Pill, PillGroup } from '../common/Pill';
 import { Section } from '../common/Section';
 import { ChoiceTiles } from './ChoiceTiles';
@@ -14,6 +16,7 @@ export function SkinFields({ values, change }: ProfileFieldsProps): ReactElement
   return (
     <>
       <Section title={t('profile.skinTone.title')}>
+        <SelfieAnalysis onResult={change} />
         <ChoiceTiles
           options={SkinTone.options}
           selected={values.skinTone}
@@ -35,6 +38,7 @@ export function SkinFields({ values, change }: ProfileFieldsProps): ReactElement
           ))}
         </PillGroup>
       </Section>
+      <Palette skinTone={values.skinTone} undertone={values.undertone} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleTag } from '@outfit/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SuggestedStyles } from '../analysis/SuggestedStyles';
 import { Icon, type IconName } from '../common/Icon';
 import { Pill, PillGroup } from '../common/Pill';
 import { Section } from '../common/Section';
@@ -44,6 +45,7 @@ export function StyleFields({ values, change }: ProfileFieldsProps): ReactElemen
           picture={(tag) => <Icon name={ICONS[tag]} size={44} color="muted" />}
           onPress={toggle}
         />
+        <SuggestedStyles selected={values.styleTags} onPick={toggle} />
       </Section>
     </>
   );

@@ -10,6 +10,11 @@ export function needsCoat(brief: Brief): boolean {
 
 export const isCoat = (garment: Garment): boolean => placeOnBody(garment) === 'outerwear';
 
+export const lacksBlazer = (look: readonly Garment[], brief: Brief): boolean =>
+  ['interview', 'formal', 'wedding'].includes(brief.occasion) &&
+  feltTempC(brief) < 27 &&
+  !look.some(({ category, type }) => category === 'dress' || type === 'blazer');
+
 /** Levels of warmth too few or too many on the upper body: about 2 are right at 22 °C, and 8 at 2 °C. */
 function warmthOff(look: readonly Garment[], brief: Brief): number {
   const wanted = Math.min(9, Math.max(1.5, 2 + (22 - feltTempC(brief)) / 3.3));
@@ -25,14 +30,18 @@ export function balance(brief: Brief): (look: readonly Garment[], layered: boole
   return (look, layered) => {
     const colors = new Set(look.filter((garment) => !isNeutral(garment)).map(({ color }) => color));
     const [first, second] = coreOf(look);
-    const isOneBrightBlock =
-      !!second && first!.color === second.color && !isNeutral(first!) && !isNeutral(second);
+    // One colour from neck to ankle is dull in a neutral, and a costume in anything else.
+    const sameness = second?.color && first!.color === second.color ? (isNeutral(first!) ? 0.8 : 1.2) : 0;
     return (
-      0.5 * rules.filter((rule) => rule.holds(look)).length -
+      0.8 * rules.filter((rule) => rule.holds(look)).length -
       0.7 * Math.max(0, colors.size - 1) ** 2 -
       0.6 * Math.max(0, look.filter(isPatterned).length - 1) -
-      0.8 * Number(isOneBrightBlock) -
-      (layered ? 0.45 * warmthOff(look, brief) + 2.5 * Number(needsCoat(brief) && !look.some(isCoat)) : 0)
+      sameness -
+      (layered
+        ? 0.45 * warmthOff(look, brief) +
+          2.5 * Number(needsCoat(brief) && !look.some(isCoat)) +
+          1.2 * Number(lacksBlazer(look, brief))
+        : 0)
     );
   };
 }

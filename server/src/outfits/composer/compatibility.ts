@@ -1,5 +1,6 @@
 import type { Color, GarmentType } from '@outfit/contract';
 import type { Lab } from '../../vision/describe/types';
+import { dot } from '../../vision/describe/vectors';
 import { type Garment, isOneOf } from './garment';
 
 const NEUTRALS: Color[] = ['black', 'grey', 'white', 'cream', 'beige', 'camel', 'brown', 'navy'];
@@ -74,12 +75,8 @@ export function isMismatch(a: Garment, b: Garment): boolean {
 }
 
 /** The cosine of two pictures' embeddings; 0 when either has no picture. */
-export function resemblance({ embedding: a }: Garment, { embedding: b }: Garment): number {
-  if (!a || a.length !== b?.length) return 0;
-  let sum = 0;
-  for (let index = 0; index < a.length; index++) sum += a[index]! * b[index]!;
-  return sum;
-}
+export const resemblance = ({ embedding: a }: Garment, { embedding: b }: Garment): number =>
+  a && b ? dot(a, b) : 0;
 
 /** How well two pieces go together, from about -1 to 1. */
 export function compatibility(a: Garment, b: Garment): number {

@@ -68,8 +68,8 @@ function search(pool: readonly Garment[], brief: Brief, width: number): Garment[
   }
 
   const start: Draft[] = [{ garments: brief.locked, score: 0 }];
-  // A dress fills two places, so it counts twice, and as a pair that goes together.
-  const dresses = fill(start, 'dress', (dress) => scores.get(dress)! + 0.25 * PAIR_WEIGHT);
+  // A dress fills two places, so its faults count twice, and its merits up to a point.
+  const dresses = fill(start, 'dress', (dress) => Math.min(scores.get(dress)!, 0.5));
   const takenCores = new Set(brief.taken.map((look) => keyOf(coreOf(look))));
   const cores = [...fill(fill(start, 'top'), 'bottom'), ...dresses].map(({ garments, score }) => ({
     garments,

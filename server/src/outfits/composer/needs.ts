@@ -4,11 +4,10 @@ import {
   defaultTraits,
   type Department,
   type GarmentType,
-  placeOnBody,
   TYPES_BY_CATEGORY,
 } from '@outfit/contract';
-import { isCoat, needsCoat } from './balance';
-import { type Brief, feltTempC } from './brief';
+import { isCoat, lacksBlazer, needsCoat } from './balance';
+import { type Brief } from './brief';
 import { type Garment, isOneOf } from './garment';
 import { isRefused, isUnsuitable, suitability } from './suitability';
 
@@ -91,12 +90,7 @@ export function findNeeds(
   if (!has('shoes')) categories.push('shoes');
   if (needsCoat(brief) && !good.some(isCoat)) categories.push('outerwear');
 
-  const wantsBlazer =
-    ['interview', 'formal', 'wedding'].includes(brief.occasion) &&
-    feltTempC(brief) < 27 &&
-    !has('dress') &&
-    !good.some((garment) => placeOnBody(garment) === 'light_layer');
-  const blazer: Need[] = wantsBlazer ? [{ category: 'outerwear', types: ['blazer'] }] : [];
+  const blazer: Need[] = lacksBlazer(good, brief) ? [{ category: 'outerwear', types: ['blazer'] }] : [];
   const asked = (brief.wishes.wantTypes ?? [])
     .filter((type) => !atHand.some((garment) => garment.type === type))
     .map((type): Need => ({ category: CATEGORY_OF_TYPE[type], types: [type] }));

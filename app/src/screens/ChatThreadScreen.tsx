@@ -1,0 +1,97 @@
+import { type ChatMessage, listChatMessages } from '@outfit/contract';
+import { type ReactElement, useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Question, Reply, Typing } from '../components/chat/Bubble';
+import { MessageBox } from '../components/chat/MessageBox';
+import { IconButton } from '../components/common/IconButton';
+import { Screen } from '../components/common/Screen';
+import { ErrorState, LoadingState } from '../components/common/States';
+import type { ScreenProps } from '../navigation/types';
+import { call } from '../services/api';
+import { confirm, showError } from '../services/prompts';
+import { ask, deleteThread } from '../store/chatActions';
+import { messagesLoaded, selectMessages, selectThreads } from '../store/chatSlice';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { space } from '../styles/theme';
+import { useRequest } from '../utils/useRequest';
+
+function followUpsTo(last?: ChatMessage): string[] {
+  if (last?.stylebookId) return ['chat.another', 'chat.warmer', 'chat.cheaper'];
+  return last?.finds.length ? ['chat.another', 'chat.cheaper'] : [];
+}
+
+export function ChatThreadScreen({ route, navigation }: ScreenProps<'ChatThread'>): ReactElement {
+  const { id } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const list = useRef<ScrollView>(null);
+  const messages = useAppSelector((state) => selectMessages(state, id));
+  const title = useAppSelector((state) => selectThreads(state)?.find((thread) => thread.id === id)?.title);
+  const waiting = messages?.some(({ status }) => status === 'sending');
+  const { error, reload } = useRequest(
+    useCallback(
+      async (signal: AbortSignal) =>
+        dispatch(
+          messagesLoaded({ threadId: id, ...(await call(listChatMessages, { params: { id } }, { signal })) }),
+        ),
+      [dispatch, id],
+    ),
+  );
+
+  async function remove(): Promise<void> {
+    if (
+      !(await confirm({ title: t('chat.deleteThread'), confirmLabel: t('common.delete'), destructive: true }))
+    )
+      return;
+    await dispatch(deleteThread(id)).then(navigation.goBack, showError);
+  }
+
+  const showNewest = (): void => list.current?.scrollToEnd({ animated: false });
+  return (
+    <Screen
+      back
+      title={title || t('chat.photo')}
+      actions={
+        <IconButton
+          icon="trash-can-outline"
+          label={t('common.delete')}
+          disabled={waiting}
+          onPress={() => void remove()}
+        />
+      }
+      footer={
+        <MessageBox
+          draftKey={id}
+          prompts={followUpsTo(messages?.at(-1))}
+          waiting={waiting}
+          onSend={(text, photo) => void dispatch(ask(id, text, photo))}
+        />
+      }
+    >
+      <ScrollView
+        ref={list}
+        role="log"
+        aria-live="polite"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.messages}
+        onContentSizeChange={showNewest}
+        onLayout={showNewest}
+      >
+        {!messages && (error ? <ErrorState error={error} onRetry={reload} /> : <LoadingState />)}
+        {messages?.map((message) =>
+          message.role === 'user' ? (
+            <Question key={message.id} message={message} />
+          ) : (
+            <Reply key={message.id} message={message} />
+          ),
+        )}
+        {waiting && <Typing />}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  messages: { flexGrow: 1, gap: space.md, paddingHorizontal: space.edge, paddingTop: space.sm },
+});
