@@ -8,7 +8,8 @@ import { priceHistory, type Product, products, shops } from './tables';
 
 const LOOKALIKES = 30;
 const MOST_CANDIDATES = 200;
-const SAME_PICTURE_COSINE = 0.9;
+/** Loose, since saving a picture again moves its embedding; the signature decides. */
+const SAME_PICTURE_COSINE = 0.65;
 const PRICE_CHANGES = 60;
 
 async function lookalikesOf(db: Db, { category, embedding }: Product): Promise<string[]> {

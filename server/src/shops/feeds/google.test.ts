@@ -102,6 +102,20 @@ test('keeps apart two pictures that share a colour name', async () => {
   expect(await readContent(table(rows))).toHaveLength(2);
 });
 
+test('without a group id, merges only rows that differ in size', async () => {
+  const rows = (...sizes: string[]) =>
+    table(sizes.map((size, id) => googleRow(`${id}`, { size, image_link: 'a.png' })));
+  expect(await readContent(rows('S', 'M'))).toHaveLength(1);
+  expect(await readContent(rows('M', 'M'))).toHaveLength(2);
+});
+
+test('keeps quotes that a tab-separated feed did not escape', async () => {
+  const [{ title }] = await readContent(
+    table([googleRow('a', { title: 'T' })]).replace('\tT\t', '\t"Lake" shorts 5"\t'),
+  );
+  expect(title).toBe('"Lake" shorts 5"');
+});
+
 test.each([
   [{ link: 'http://shop.example/a' }, SKIP.insecureLink],
   [{ link: 'javascript:void(0)' }, SKIP.insecureLink],

@@ -22,6 +22,15 @@ const RECORD_ELEMENTS = ['item', 'entry', 'product', 'produkt', 'offer', 'row'];
 const SHOPIFY_LAST_PAGE = 100;
 const MOST_PAGES = 20_000;
 
+async function* atLeastOne<T>(items: AsyncIterable<T>, complaint: string): AsyncGenerator<T> {
+  let isEmpty = true;
+  for await (const item of items) {
+    isEmpty = false;
+    yield item;
+  }
+  if (isEmpty) throw new ShopError(complaint);
+}
+
 /** Records have no header, so what they lack is known only at the end. */
 async function* recordRows(
   records: AsyncIterable<Cells | FeedRow[]>,
@@ -75,13 +84,18 @@ async function* documentRows(text: FeedText, reading: Reading, depth = 0): Async
   try {
     if (root === 'urlset' || root === 'sitemapindex') {
       if (depth < 2) yield* sitemapRows(text, reading, depth);
-    } else if (depth > 0 || /^(html|head|body|script|meta|title|div)$/.test(root ?? '')) {
+    } else if (depth > 0) {
       yield* pageRows(text);
-    } else if (root) {
-      yield* recordRows(
-        xmlRecords(text, mapping?.record ? [squeeze(mapping.record)] : RECORD_ELEMENTS),
-        layout,
+    } else if (/^(html|head|body|script|meta|title|div)$/.test(root ?? '')) {
+      yield* atLeastOne(
+        pageRows(text),
+        "This web page describes no product in JSON-LD. Give the address of the shop's feed.",
       );
+    } else if (root) {
+      const records = xmlRecords(text, mapping?.record ? [squeeze(mapping.record)] : RECORD_ELEMENTS);
+      const hint =
+        'The feed is empty, or its products are in an element that you must name with --map record=NAME.';
+      yield* recordRows(atLeastOne(records, hint), layout);
     } else if (/^(\{|\[\s*[{\]]|\[$)/.test(start)) {
       yield* recordRows(jsonRecords(text, mapping?.record), layout);
     } else if (start.slice(0, 100).includes('\0')) {

@@ -11,6 +11,7 @@ import { type FeedRow, lacking, type Layout } from './row';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
 const LINES_ABOVE_HEADER = 30;
+const MOST_COLUMNS = 2000;
 const LONGEST_ROW = 4_000_000;
 
 interface Header {
@@ -46,7 +47,8 @@ function findHeader(head: string, flat: Layout): Header {
   return best;
 }
 
-function refuseTwoPrices(names: readonly string[]): void {
+function checkHeader(names: readonly string[]): void {
+  if (names.length > MOST_COLUMNS) throw new ShopError(`The feed has more than ${MOST_COLUMNS} columns.`);
   const doubled = names.find(
     (name, at) => /^(sale|variant|regular|search)?price$/.test(name) && names.indexOf(name) !== at,
   );
@@ -84,7 +86,8 @@ export async function* tableRows(text: FeedText, flat: Layout): AsyncGenerator<F
     for await (const values of parser as AsyncIterable<string[]>) {
       number++;
       if (!names) {
-        refuseTwoPrices((names = values.map(nameOf)));
+        names = values.map(nameOf);
+        checkHeader(names);
         continue;
       }
       const header = names;

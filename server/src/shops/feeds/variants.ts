@@ -59,9 +59,12 @@ export function colorwaysOf(group: readonly FeedRow[]): Map<string, FeedRow[]> {
   const rows = group.filter((row) => !row.isParent).map((row) => withParent(row, parent));
   const colorways = new Map<string, FeedRow[]>();
   for (const [color, sizes] of splitBy(rows, (row) => squeeze(plainText(row.color, 100)))) {
-    const repeatsSize = new Set(sizes.map((row) => row.size)).size < sizes.length;
-    const parts = splitBy(sizes, (row) => (repeatsSize ? (row.picture ?? '') : ''));
-    for (const [picture, part] of parts) colorways.set(parts.size > 1 ? `${color} ${picture}` : color, part);
+    const distinctSizes = new Set(sizes.map((row) => row.size)).size;
+    const repeatsSize = distinctSizes < sizes.length;
+    // Rows that only look alike, and do not even differ in size, are products of their own.
+    const areUnrelated = distinctSizes === 1 && sizes.every((row) => row.size && row.id && !row.groupId);
+    const parts = splitBy(sizes, (row) => (repeatsSize && (areUnrelated ? row.id : row.picture)) || '');
+    for (const [mark, part] of parts) colorways.set(parts.size > 1 ? `${color} ${mark}` : color, part);
   }
   return colorways;
 }

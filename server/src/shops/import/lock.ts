@@ -8,7 +8,8 @@ export function createShopLock({ pool, embedded }: Database): ShopLock {
 
   const acrossProcesses: ShopLock = async (source, work) => {
     if (embedded) return work();
-    const client = await pool.connect();
+    // If this idle connection breaks, the import's own queries report it.
+    const client = (await pool.connect()).on('error', () => {});
     try {
       await client.query('select pg_advisory_lock(hashtext($1))', [`shop ${source}`]);
       return await work();

@@ -5,6 +5,7 @@ import { type Cells, type FeedRow, firstOf, jsonText, type Layout } from '../row
 
 const HANDLE = ['handle', 'urlhandle'];
 const PRICE = ['variantprice', 'price'];
+const MOST_VARIANTS = 2048;
 const OPTION_NUMBERS = [1, 2, 3] as const;
 
 const productPath = (handle: string): string => `/products/${encodeURIComponent(handle.toWellFormed())}`;
@@ -76,19 +77,21 @@ export const ShopifyProduct = z.object({
   tags: z.union([z.array(z.string()), z.string()]).nullish(),
   options: z.array(z.object({ name: jsonText })).nullish(),
   images: z.array(z.object({ src: jsonText, variant_ids: z.array(jsonText).nullish() })).nullish(),
-  variants: z.array(
-    z.object({
-      id: jsonText,
-      price: jsonText,
-      compare_at_price: jsonText,
-      available: jsonText,
-      barcode: jsonText,
-      option1: jsonText,
-      option2: jsonText,
-      option3: jsonText,
-      featured_image: z.object({ src: jsonText }).nullish(),
-    }),
-  ),
+  variants: z
+    .array(
+      z.object({
+        id: jsonText,
+        price: jsonText,
+        compare_at_price: jsonText,
+        available: jsonText,
+        barcode: jsonText,
+        option1: jsonText,
+        option2: jsonText,
+        option3: jsonText,
+        featured_image: z.object({ src: jsonText }).nullish(),
+      }),
+    )
+    .max(MOST_VARIANTS),
 });
 
 export const shopifyRows = (product: z.infer<typeof ShopifyProduct>): FeedRow[] =>

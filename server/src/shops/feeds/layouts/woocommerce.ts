@@ -18,7 +18,10 @@ function optionsOf(cells: Cells): FeedRow['options'] {
 export const wooCommerceCsv: Layout = {
   needs: { Type: ['type'], Name: ['name'], 'Regular price': ['regularprice'], Images: ['images'] },
   rowsOf(cells) {
-    const types = (cells.get('type') ?? '').toLowerCase().split(/\s*,\s*/);
+    const types = (cells.get('type') ?? '')
+      .toLowerCase()
+      .split(',')
+      .map((type) => type.trim());
     const [id, sku] = [firstOf(cells, 'id')?.replace(/\.0$/, ''), firstOf(cells, 'sku')];
     const isHidden = isAffirmative(cells.get('published') ?? '') === false;
     const row: FeedRow = {
