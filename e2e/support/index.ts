@@ -18,9 +18,9 @@ export interface TestApp {
 }
 
 /** The real server with the built web app, and a real browser. */
-export async function startTestApp(env: Environment = {}): Promise<TestApp> {
+export async function startTestApp(env: Environment = {}, options?: { ready: boolean }): Promise<TestApp> {
   const [server, browser] = await Promise.all([
-    startTestServer({ WEB_DIR: process.env.WEB_DIR, ...env }),
+    startTestServer({ WEB_DIR: process.env.WEB_DIR, ...env }, options),
     launchBrowser(),
   ]);
   const faults: string[] = [];
@@ -28,7 +28,7 @@ export async function startTestApp(env: Environment = {}): Promise<TestApp> {
   return {
     server,
     faults,
-    async open(user, options) {
+    async open(user, device) {
       const session =
         user &&
         JSON.stringify({
@@ -42,7 +42,7 @@ export async function startTestApp(env: Environment = {}): Promise<TestApp> {
       const context = await browser.newContext({
         ...PHONE,
         storageState: { cookies: [], origins },
-        ...options,
+        ...device,
       });
       context.setDefaultTimeout(60_000);
       context.on('weberror', (error) => faults.push(String(error.error().stack)));
