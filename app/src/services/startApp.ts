@@ -45,7 +45,8 @@ export async function startApp(store: AppStore): Promise<Stop> {
   }
 
   await Promise.all([restoreServerAddress(), restoreSession()]);
-  await showLanguage();
+  // An account shows its own language. Passing through the device's would flip a phone's direction, and reload it, at every start.
+  if (!currentSession()) await showLanguage();
   let following = followSession();
   const stopFollowing = onSessionChange(() => (following = following.then(followSession)));
   await following;

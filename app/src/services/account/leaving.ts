@@ -13,9 +13,10 @@ export const hasUnsentWork = (state: RootState): boolean =>
   selectUnsentCount(state) + selectUnsentScanCount(state) > 0 ||
   Object.keys(selectUnsentPreferences(state)).length > 0;
 
-async function clearDevice(): Promise<void> {
+async function clearDevice(farewell?: Promise<unknown>): Promise<void> {
   await setSession(null);
-  await forgetDeviceData();
+  await Promise.all([forgetDeviceData(), farewell]);
+  // Last, since a change of direction reloads the app.
   await showLanguage();
 }
 
@@ -29,12 +30,9 @@ export async function signOut(store: AppStore): Promise<boolean> {
     destructive: losing,
   });
   if (!agreed) return false;
-  const refreshToken = currentSession()?.refreshToken;
+  const refreshToken = currentSession()?.refreshToken ?? '';
   // Offline the server is not told, but no copy of the tokens is left to use.
-  const told =
-    refreshToken && call(endSession, { body: { refreshToken } }, { timeout: 5000 }).catch(() => undefined);
-  await clearDevice();
-  await told;
+  await clearDevice(call(endSession, { body: { refreshToken } }, { timeout: 5000 }).catch(() => undefined));
   return true;
 }
 

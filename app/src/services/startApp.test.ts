@@ -1,0 +1,32 @@
+import { reloadAppAsync } from 'expo';
+import { I18nManager } from 'react-native';
+import { currentLanguage } from '../i18n';
+import { createStore } from '../store';
+import { BLANK_PROFILE } from '../store/accountSlice';
+import { setSession } from './session';
+import { startApp } from './startApp';
+import { storage } from './storage';
+
+jest.mock('./secrets', () => require('../../test/secrets'));
+jest.mock('./api', () => ({ ...jest.requireActual('./api'), call: () => new Promise(() => {}) }));
+jest.mock('./notifications', () => ({ keepNotificationsInStep: () => () => {} }));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+jest.mock('@outfit/contract/locales', () => ({ english: {}, loadStrings: async () => ({}) }));
+
+test.each([
+  ['mirrors after a reload', true],
+  ['never reports that it has', false],
+])('Arabic chosen on an English phone that %s reloads once, however often it starts', async (_, mirrors) => {
+  await storage.clear('');
+  await setSession({ userId: 'ada', accessToken: 'a', refreshToken: 'r' });
+  const profile = { ...BLANK_PROFILE, language: 'ar' };
+  await storage.write({ 'account/ada/preferences': { values: { profile }, unsent: {} } });
+  jest.mocked(reloadAppAsync).mockClear();
+
+  for (let start = 0; start < 3; start++) {
+    I18nManager.isRTL = mirrors && start > 0;
+    (await startApp(createStore()))();
+  }
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  expect(currentLanguage()).toBe('ar');
+});
