@@ -1,13 +1,10 @@
-import { eq } from 'drizzle-orm';
 import pMap from 'p-map';
 import type pg from 'pg';
-import { users } from '../accounts/tables';
-import type { Db } from '../db';
 import { checkedKey } from '../files/store';
 import type { Platform } from '../platform';
-import { shops } from '../shops/tables';
 import type { Terminal } from '../task';
 import { MANIFEST, Manifest, readArchive } from './archive';
+import { holdsData } from './holds-data';
 import { countMigrations, inTransaction, listTables, writeRows } from './rows';
 
 const FILES = 'files/';
@@ -31,9 +28,6 @@ async function inspect(path: string): Promise<{ manifest: Manifest; keys: Set<st
   if (!parsed.success) throw new Error(`${path} is not a backup of this program. Nothing was changed.`);
   return { manifest: parsed.data, keys };
 }
-
-const holdsData = async (db: Db): Promise<boolean> =>
-  (await db.$count(users)) + (await db.$count(shops, eq(shops.sample, false))) > 0;
 
 async function replaceRows(
   client: pg.ClientBase,

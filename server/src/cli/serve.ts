@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { renderUnicodeCompact } from 'uqr';
@@ -13,7 +14,7 @@ export interface ServeOptions {
 }
 
 /** Where a phone on the same network finds the server; nothing when it listens on loopback alone. */
-export function phoneAddress({ address, family, port }: AddressInfo): string | undefined {
+function phoneAddress({ address, family, port }: AddressInfo): string | undefined {
   if (address.startsWith('127.') || address === '::1') return undefined;
   if (address !== '0.0.0.0' && address !== '::')
     return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
@@ -26,6 +27,8 @@ export function phoneAddress({ address, family, port }: AddressInfo): string | u
 function welcome({ platform, features }: Service, bound: AddressInfo, terminal: Terminal): void {
   const notSetUp = features.flatMap((feature) => feature.notSetUp ?? []);
   if (notSetUp.length > 0) terminal.progress(['Not set up yet:', ...notSetUp].join('\n  - '));
+  if (!existsSync(platform.settings.WEB_DIR))
+    terminal.progress('Serving the API alone: build the web app with "npm run build:web".');
   terminal.progress(`Data folder: ${platform.settings.DATA_DIR}`);
   const forPhone = platform.settings.PUBLIC_URL ?? phoneAddress(bound);
   if (forPhone)

@@ -2,18 +2,22 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { rootCause } from '../log';
 import type { Terminal } from '../task';
 
+// Whatever takes longer, such as a download, is safe to cut short.
+const GRACE_MS = 8000;
+
 /** A failed query's message is its SQL; the reason lies in its cause. */
 export function messageOf(error: unknown): string {
   const reason = error instanceof DrizzleQueryError ? rootCause(error) : error;
   return reason instanceof Error ? reason.message : String(reason);
 }
 
-/** This process's own terminal. The first Ctrl-C asks the work to stop; the second ends the process. */
+/** This process's own terminal. Ctrl-C asks the work to stop; a second one, or a few seconds, ends the process. */
 export function openTerminal(): Terminal {
   const interrupted = new AbortController();
   const interrupt = (): void => {
     if (interrupted.signal.aborted) process.exit(130);
     interrupted.abort(new Error('Stopped.'));
+    setTimeout(interrupt, GRACE_MS).unref();
   };
   process.on('SIGINT', interrupt).on('SIGTERM', interrupt);
   // The reader of a pipe has seen enough, as `head` does.

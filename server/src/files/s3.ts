@@ -1,4 +1,5 @@
 import { S3mini } from 's3mini';
+import { fetch } from 'undici';
 import { checkedKey, type FileStore } from './store';
 
 const PAGE_SIZE = 1000;
@@ -12,8 +13,14 @@ export async function openS3Store(address: string): Promise<FileStore> {
     secretAccessKey: decodeURIComponent(url.password),
     region: url.searchParams.get('region') ?? 'us-east-1',
     requestAbortTimeout: 30_000,
+    // Once undici is loaded, Node 20's own fetch fails on requests that state their length.
+    fetch: fetch as typeof globalThis.fetch,
   });
-  if (!(await s3.bucketExists())) await s3.createBucket();
+  try {
+    if (!(await s3.bucketExists())) await s3.createBucket();
+  } catch (cause) {
+    throw new Error(`Cannot use the bucket of S3_URL: ${(cause as Error).message}`, { cause });
+  }
 
   async function* list(prefix: string): AsyncIterable<string> {
     let token: string | undefined;

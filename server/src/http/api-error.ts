@@ -28,7 +28,7 @@ export class ApiError extends Error {
 // System error names, and PostgreSQL's classes for lost connections, shutdowns and lack of resources.
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100) |No space left on device/;
 const DEPENDENCY_DOWN =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|57P0.|53...) |Connection terminated|not queryable|timeout exceeded when trying to connect|The database stopped/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|UND_ERR_\w+|08...|57P0.|53...) |Connection terminated|not queryable|timeout exceeded when trying to connect|The database stopped/;
 
 /** What a caller is told of anything thrown. An error of our own, such as a bad photo, carries its code. */
 export function toApiError(error: unknown): ApiError {

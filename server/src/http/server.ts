@@ -49,6 +49,7 @@ export async function createHttpServer({ platform, features, isReady }: Service)
     trustProxy: settings.TRUST_PROXY,
     requestTimeout: 120_000,
     forceCloseConnections: 'idle',
+    return503OnClosing: false,
     frameworkErrors: sendError,
   });
   fastify.setValidatorCompiler(validatorCompiler);

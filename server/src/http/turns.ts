@@ -8,7 +8,7 @@ export const LOAD_LIMITS = {
   openByCaller: 500,
   open: 5000,
   /** Request bodies being worked on. One caller's turns cannot fill it. */
-  bodyBytes: 256 * MB,
+  bodyBytes: 192 * MB,
 };
 
 interface Caller {

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { PHOTO_LIMITS } from '@outfit/contract';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -22,8 +23,8 @@ async function readParts(request: FastifyRequest): Promise<{ fields: Map<string,
       fields.set(part.fieldname, part.value);
       continue;
     }
-    const bytes = await part.toBuffer();
-    // toBuffer() does not always notice that the limit cut the file short.
+    // toBuffer() waits for the end of a file that is past the limit, and does not always notice that it was.
+    const bytes = await Promise.race([part.toBuffer(), once(part.file, 'limit').then(() => undefined)]);
     if (part.file.truncated) throw photoTooLarge();
     if (part.fieldname === 'image') image = bytes;
   }

@@ -1,4 +1,4 @@
-import type { Department, Language } from '@outfit/contract';
+import { type Department, departmentFor, type Language } from '@outfit/contract';
 import { readProfile } from '../accounts/profile';
 import type { Db } from '../db';
 
@@ -9,14 +9,12 @@ export interface Shopper {
   language: Language;
 }
 
-const DEPARTMENTS = { feminine: 'women', masculine: 'men', neutral: undefined } as const;
-
 export const ANY_SHOPPER: Shopper = { language: 'en' };
 
 export async function readShopper(db: Db, userId: string): Promise<Shopper> {
   const profile = await readProfile(db, userId);
   return {
-    department: DEPARTMENTS[profile?.genderPresentation ?? 'neutral'],
+    department: departmentFor(profile),
     currency: profile?.currency ?? undefined,
     language: profile?.language ?? 'en',
   };

@@ -12,7 +12,7 @@ import { EMBEDDER_ID } from '../../src/vision/describe/types';
 import { withFileLock } from '../../src/vision/models/store';
 
 export interface TestStorage {
-  /** DATA_DIR, with DATABASE_URL and S3_URL when tests run on those. */
+  /** DATA_DIR, with DATABASE_URL when tests run on PostgreSQL. */
   env: Environment & { DATA_DIR: string };
   remove(): Promise<void>;
 }
@@ -41,8 +41,8 @@ export async function embeddedStorage({ stocked = false } = {}): Promise<TestSto
   return { env: { DATA_DIR }, remove: () => rm(DATA_DIR, { recursive: true, force: true }) };
 }
 
-/** A new database on the server of `serverUrl`, and a new bucket on that of `s3Url`. */
-export async function postgresStorage(serverUrl: string, s3Url?: string): Promise<TestStorage> {
+/** A new database on the server of `serverUrl`. */
+export async function postgresStorage(serverUrl: string): Promise<TestStorage> {
   const administer = async (statement: string) => {
     const client = new pg.Client(serverUrl);
     await client.connect();
@@ -55,7 +55,6 @@ export async function postgresStorage(serverUrl: string, s3Url?: string): Promis
     env: {
       DATA_DIR,
       DATABASE_URL: new URL(name, serverUrl).href,
-      S3_URL: s3Url && new URL(name, s3Url).href,
     },
     async remove() {
       await administer(`drop database ${name} with (force)`);

@@ -8,7 +8,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import envPaths from 'env-paths';
-import { S3mini } from 's3mini';
+import { openS3Store } from '../../src/files/s3';
 import { scratchFolder } from './database';
 
 export interface LocalService {
@@ -118,21 +118,19 @@ export async function startS3(): Promise<LocalService> {
   );
   const exited = once(weed, 'exit');
 
-  const probe = new S3mini({
-    ...credentials,
-    endpoint: `http://127.0.0.1:${ports[0]}/probe`,
-    requestAbortTimeout: 5000,
-  });
+  const url = `http://${credentials.accessKeyId}:${encodeURIComponent(credentials.secretAccessKey)}@127.0.0.1:${ports[0]}/photos`;
   const storesFiles = async () => {
-    if (!(await probe.bucketExists())) await probe.createBucket();
-    return (await probe.putObject('probe', 'probe')).ok;
+    const files = await openS3Store(url);
+    await files.put('probe', Buffer.from('probe'));
+    await files.remove('probe');
+    return true;
   };
   while (!(await storesFiles().catch(() => false))) {
     if (weed.exitCode !== null) throw new Error(`SeaweedFS ended with code ${weed.exitCode}.`);
     await sleep(200);
   }
   return {
-    url: `http://${credentials.accessKeyId}:${encodeURIComponent(credentials.secretAccessKey)}@127.0.0.1:${ports[0]}/`,
+    url,
     async stop() {
       weed.kill('SIGKILL');
       await exited;
