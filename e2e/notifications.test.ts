@@ -4,6 +4,7 @@ import type { Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { announceTask } from '../server/src/trends/announce';
 import { stockShop } from '../server/test/outside/stocked-shop';
+import { blankPhoto, scanPhoto } from '../server/test/support/samples';
 import { openTab, press, startTestApp, type TestApp } from './support';
 
 let app: TestApp;
@@ -48,6 +49,28 @@ test('check 10: a trend notice appears and opens its products, but not with Tren
   ]);
   expect(await wake(page)).toEqual({ notices: [] });
   expect(await notice.count()).toBe(0);
+  await page.context().close();
+});
+
+test('"Scan ready" is shown for a scan that ended out of sight, and not for one that was watched', async () => {
+  const user = await app.newUser();
+  const page = await app.open(user);
+  const notice = page.getByRole('button', { name: 'Scan ready, No clothing found' });
+  const noticeCount = async () => (await wake(page)).notices.length;
+  const buffer = await blankPhoto();
+
+  let dismissed = false;
+  page.on('response', (response) => (dismissed ||= response.request().method() === 'DELETE'));
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose photo')]);
+  await chooser.setFiles({ name: 'wall.jpg', mimeType: 'image/jpeg', buffer });
+  await page.getByText('No clothing found').filter({ visible: true }).waitFor();
+  await press(page, 'Back');
+  await expect.poll(() => wake(page).then(() => dismissed)).toBe(true);
+  expect(await notice.count()).toBe(0);
+
+  await scanPhoto(user, buffer);
+  await expect.poll(noticeCount).toBe(1);
+  await notice.waitFor();
   await page.context().close();
 });
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n';
-import { radius } from '../../styles/theme';
+import { radius, useColors } from '../../styles/theme';
 import { Palette } from '../analysis/Palette';
 import { SelfieAnalysis } from '../analysis/SelfieAnalysis';
 import { Pill, PillGroup } from '../common/Pill';
@@ -13,6 +13,7 @@ import { chosen, type ProfileFieldsProps, toggled } from './useProfileForm';
 
 export function SkinFields({ values, change }: ProfileFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const colors = useColors();
   return (
     <>
       <Section title={t('profile.skinTone.title')}>
@@ -22,7 +23,11 @@ export function SkinFields({ values, change }: ProfileFieldsProps): ReactElement
           selected={values.skinTone}
           columns={3}
           label={(tone) => t(`profile.skinTone.${tone}`)}
-          picture={(tone) => <View style={[styles.swatch, { backgroundColor: SKIN_SWATCHES[tone] }]} />}
+          picture={(tone) => (
+            <View
+              style={[styles.swatch, { backgroundColor: SKIN_SWATCHES[tone], borderColor: colors.backdrop }]}
+            />
+          )}
           onPress={(tone) => change({ skinTone: chosen(values.skinTone, tone) })}
         />
       </Section>
@@ -64,4 +69,6 @@ export function AvoidedColors({ values, change }: ProfileFieldsProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ swatch: { width: 44, height: 44, borderRadius: radius.round } });
+const styles = StyleSheet.create({
+  swatch: { width: 44, height: 44, borderWidth: 1.5, borderRadius: radius.round },
+});
