@@ -44,6 +44,15 @@ async function drag(page: Page, from: [number, number], to: [number, number]) {
   await page.mouse.up();
 }
 
+async function pinchOpen(page: Page, x: number, y: number) {
+  const screen = await page.context().newCDPSession(page);
+  const fingers = (reach: number) => [-reach, reach].map((offset, id) => ({ x: x + offset, y, id }));
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers(15) });
+  for (const reach of [25, 35, 45, 60, 80, 100])
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: fingers(reach) });
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 async function newestScan(user: TestUser) {
   const { scans } = await user.call(listScans);
   return user.call(getScan, { params: { id: scans[0]!.id } });
@@ -88,7 +97,7 @@ describe.skipIf(!data)('scanning a photo', () => {
   });
 
   test('the sheet lists exact matches, then alternatives by price, and marks the lowest price', async () => {
-    await boxNamed(page, /^Bottom/).click();
+    await shown(page, 'box-label').getByText('Bottom').click();
     await shown(page, 'offer').first().waitFor();
     const offers = (await offerNames(page)).map((name) => ({
       exact: name.includes('Exact match'),
@@ -131,7 +140,11 @@ describe.skipIf(!data)('scanning a photo', () => {
     const { box } = (await newestScan(user)).items.find(({ category }) => category === 'bottom')!;
     const bottom = boxNamed(page, /^Bottom/);
     expect(await drawnAt(page, bottom)).toEqual(near(box));
-    await press(page, 'Zoom in');
+    const before = (await shown(page, 'photo').boundingBox())!;
+    await pinchOpen(page, before.x + before.width / 2, before.y + before.height / 2);
+    await expect
+      .poll(async () => (await shown(page, 'photo').boundingBox())!.width)
+      .toBeGreaterThan(1.5 * before.width);
     expect(await drawnAt(page, bottom)).toEqual(near(box));
     await press(page, 'Zoom out');
 
@@ -146,7 +159,8 @@ describe.skipIf(!data)('scanning a photo', () => {
       photo.x + (box.x + box.w / 2) * photo.width,
       photo.y + (box.y + box.h / 2) * photo.height,
     );
-    await arabic.getByRole('dialog', { name: /جينز/ }).waitFor();
+    const [bottomName] = await namesOf(boxNamed(arabic, /^قطعة سفلية/));
+    expect(await arabic.getByRole('dialog').getAttribute('aria-label')).toBe(bottomName!.split(': ')[1]);
     await arabic.context().close();
   });
 

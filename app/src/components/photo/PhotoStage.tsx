@@ -44,8 +44,8 @@ export function PhotoStage({
     onSelect: (item: DetectedItem) => justMoved() || onSelect(item),
   };
   return (
-    <DirectionView leftToRight>
-      <GestureDetector gesture={gesture(takesDrags)} touchAction={takesDrags ? 'none' : 'pan-y'}>
+    <DirectionView leftToRight style={takesDrags ? styles.holdsTouches : styles.letsScroll}>
+      <GestureDetector gesture={gesture(takesDrags)} touchAction="auto">
         <View collapsable={false} style={[styles.stage, viewport.stage]}>
           <View testID="photo" style={[positioned(viewport.photo), styles.photo]}>
             <Picture
@@ -73,4 +73,7 @@ const useStyles = themedStyles((colors) => ({
     pointerEvents: 'none',
   },
   fill: { flex: 1 },
+  // For browsers. The detector's own setting is undone whenever one of its gestures is switched off.
+  holdsTouches: { touchAction: 'none' } as object,
+  letsScroll: { touchAction: 'pan-y' } as object,
 }));

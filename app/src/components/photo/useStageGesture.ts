@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import {
   Gesture,
   type ComposedGesture,
+  type GestureTouchEvent,
   type PanGesture,
   type PinchGesture,
 } from 'react-native-gesture-handler';
@@ -33,6 +34,7 @@ const CLICK_AFTER_DRAG_MS = 200;
 function createStageGesture(current: () => Stage): StageGesture {
   let movedAt = 0;
   let start: Point;
+  let betweenFingers: Point = { x: 0, y: 0 };
   let session: DragSession | undefined;
   let pinched: ((finger: Point, factor: number) => void) | undefined;
 
@@ -48,16 +50,21 @@ function createStageGesture(current: () => Stage): StageGesture {
     movedAt = Date.now();
   }
 
+  // A pinch's own focal point is measured from the view on phones, but from the page in browsers.
+  function trackFingers({ allTouches: [a, b] }: GestureTouchEvent): void {
+    if (a && b) betweenFingers = { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
+  }
+
   const pinch = (): PinchGesture =>
     Gesture.Pinch()
       .runOnJS(true)
-      .onStart(({ focalX: x, focalY: y }) => {
+      .onTouchesDown(trackFingers)
+      .onTouchesMove(trackFingers)
+      .onStart(() => {
         endDrag(false);
-        pinched = hold({ x, y });
+        pinched = hold(betweenFingers);
       })
-      .onUpdate(({ focalX: x, focalY: y, scale, numberOfPointers }) => {
-        if (numberOfPointers > 1) pinched?.({ x, y }, scale);
-      })
+      .onUpdate(({ scale }) => pinched?.(betweenFingers, scale))
       .onEnd(() => endDrag(false));
 
   const drag = (): PanGesture =>

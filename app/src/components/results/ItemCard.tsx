@@ -90,5 +90,5 @@ const useStyles = themedStyles((colors) => ({
   notes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
   previews: { flexDirection: 'row', gap: space.sm },
   preview: { flex: 1, maxWidth: '23.3%', gap: 2 },
-  picture: { aspectRatio: 4 / 5, borderRadius: radius.small, backgroundColor: colors.productBackdrop },
+  picture: { height: 96, borderRadius: radius.small, backgroundColor: colors.productBackdrop },
 }));
