@@ -144,9 +144,11 @@ test('a plan saved around midnight keeps its date on the other side of the world
     const page = await plannerAt(user, zone, times[0]!);
     pages.push(page);
     for (const time of times) {
-      await page.clock.setSystemTime(time);
-      await page.reload();
-      await openTab(page, 'Planner');
+      if (time !== times[0]) {
+        await page.clock.setSystemTime(time);
+        await page.reload();
+        await openTab(page, 'Planner');
+      }
       await press(page, 'Add');
       await press(page, 'Add plan');
       await page.getByLabel('Label').fill(time.slice(0, 10));

@@ -36,9 +36,9 @@ test("a scan item's pictures outlive the scan", async () => {
 
 test('a photo with no clothing is offered whole, and sending it again stores nothing more', async () => {
   const user = await server.signIn();
-  const send = async () => user.call(pictureClothes, { image: await blankPhoto() });
+  const send = async () => user.call(pictureClothes, { image: await blankPhoto('black') });
   const first = await send();
-  expect(first).toMatchObject({ recognised: false, garments: [{ color: 'navy' }] });
+  expect(first).toMatchObject({ recognised: false, garments: [{ color: 'black' }] });
   expect(await send()).toEqual(first);
 
   const keys = [];
