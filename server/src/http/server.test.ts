@@ -8,6 +8,7 @@ import { endSession, exportAccount, PHOTO_LIMITS, SYNC_ROUTES } from '@outfit/co
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { scratchFolder, startTestServer, type TestServer, type TestUser } from '../../test/support';
 import { anItem } from '../../test/support/records';
+import { LOAD_LIMITS } from './turns';
 
 const SCRIPT = `js/index-${'0a'.repeat(16)}.js`;
 let webDir: string;
@@ -79,6 +80,28 @@ test('an upload without end is refused at the limit', async () => {
   upload.write(Buffer.alloc(PHOTO_LIMITS.bytes + 2 ** 20));
   expect(await answer).toMatchObject({ code: 'photo_too_large' });
   upload.destroy();
+});
+
+test('requests that lose their connection give their turns back', async () => {
+  const headers = {
+    authorization: `Bearer ${user.accessToken}`,
+    'content-type': 'multipart/form-data; boundary=b',
+  };
+  const jsonHeaders = { ...headers, 'content-type': 'application/json' };
+  for (const start of ['--b', FILE_PART + 'x'.repeat(100_000), '{']) {
+    const uploads = Array.from({ length: 2 * LOAD_LIMITS.turns }, () =>
+      start === '{'
+        ? request(`${server.url}/profile`, { method: 'PUT', headers: jsonHeaders })
+        : request(`${server.url}/scans`, { method: 'POST', headers }),
+    );
+    await Promise.all(
+      uploads.map((upload) => new Promise((sent) => upload.on('error', () => {}).write(start, sent))),
+    );
+    // By the time that a later request is answered, the uploads have their turns or wait for them.
+    await server.signIn();
+    for (const upload of uploads.reverse()) upload.destroy();
+    expect((await user.send(SYNC_ROUTES.wardrobe.pull)).status).toBe(200);
+  }
 });
 
 test("a rate limit is one user's, and says when to come back", async () => {

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { finished } from 'node:stream';
 import { PHOTO_LIMITS } from '@outfit/contract';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -39,10 +40,14 @@ export async function readUpload(
   const mostBytes = UPLOAD_LIMITS.fileSize + UPLOAD_LIMITS.fields * UPLOAD_LIMITS.fieldSize;
   if (Number(request.headers['content-length']) > mostBytes) throw photoTooLarge();
 
-  const { fields, image } = await readParts(request).catch((error: NodeJS.ErrnoException) => {
-    if (error instanceof ApiError || error.code === 'FST_REQ_FILE_TOO_LARGE') throw photoTooLarge();
-    throw new ApiError('invalid_request', `The upload cannot be read: ${error.message}`);
-  });
+  // The parser would wait for ever on a connection that was lost before it began.
+  const hungUp = new Promise<never>((_, reject) => finished(request.raw, (error) => error && reject(error)));
+  const { fields, image } = await Promise.race([readParts(request), hungUp]).catch(
+    (error: NodeJS.ErrnoException) => {
+      if (error instanceof ApiError || error.code === 'FST_REQ_FILE_TOO_LARGE') throw photoTooLarge();
+      throw new ApiError('invalid_request', `The upload cannot be read: ${error.message}`);
+    },
+  );
   if (!image) throw new ApiError('invalid_request', 'The upload has no file named "image".');
   const upload = schema.safeParse(Object.fromEntries(fields));
   if (!upload.success) throw new ApiError('invalid_request', z.prettifyError(upload.error));
