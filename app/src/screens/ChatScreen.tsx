@@ -40,7 +40,7 @@ export function ChatScreen(): ReactElement {
   function start(text: string, photo?: Photo): void {
     const id = randomUUID();
     void dispatch(ask(id, text, photo));
-    navigation.navigate('ChatThread', { id });
+    navigation.navigate('ChatThread', { id, isNew: true });
   }
 
   const welcome = <EmptyState icon="hanger" title={t('chat.emptyTitle')} message={t('chat.emptyMessage')} />;

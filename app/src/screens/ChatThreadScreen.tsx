@@ -22,7 +22,7 @@ function followUpsTo(last?: ChatMessage): string[] {
 }
 
 export function ChatThreadScreen({ route, navigation }: ScreenProps<'ChatThread'>): ReactElement {
-  const { id } = route.params;
+  const { id, isNew } = route.params;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const list = useRef<ScrollView>(null);
@@ -31,11 +31,12 @@ export function ChatThreadScreen({ route, navigation }: ScreenProps<'ChatThread'
   const waiting = messages?.some(({ status }) => status === 'sending');
   const { error, reload } = useRequest(
     useCallback(
-      async (signal: AbortSignal) =>
-        dispatch(
-          messagesLoaded({ threadId: id, ...(await call(listChatMessages, { params: { id } }, { signal })) }),
-        ),
-      [dispatch, id],
+      async (signal: AbortSignal) => {
+        if (isNew) return;
+        const { messages } = await call(listChatMessages, { params: { id } }, { signal });
+        dispatch(messagesLoaded({ threadId: id, messages }));
+      },
+      [dispatch, id, isNew],
     ),
   );
 

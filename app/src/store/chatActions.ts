@@ -9,7 +9,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 import type { AppThunk } from '.';
 import { currentLanguage } from '../i18n';
-import { call } from '../services/api';
+import { call, RequestError } from '../services/api';
 import type { Photo } from '../services/photos';
 import { showError } from '../services/prompts';
 import { knownWhereabouts } from '../services/whereabouts';
@@ -81,6 +81,9 @@ export const ask =
 export const deleteThread =
   (id: string): AppThunk<Promise<void>> =>
   async (dispatch) => {
-    await call(deleteChatThread, { params: { id } });
+    // A thread whose first message never arrived exists only on this device.
+    await call(deleteChatThread, { params: { id } }).catch((error: unknown) => {
+      if (!(error instanceof RequestError && error.code === 'not_found')) throw error;
+    });
     dispatch(threadRemoved(id));
   };

@@ -8,6 +8,10 @@ const SURELY_SKIN = 180;
 /** Of the middle of the photo, where a selfie has its face. */
 const LEAST_SKIN_SHARE = 0.06;
 const MARGIN = 0.15;
+const MOST_CAST = 16;
+/** A photo whose brightest part falls short of white is taken to be underexposed, up to a point. */
+const WHITE = 92;
+const MOST_GAIN = 1.25;
 
 /** The least lightness of each tone's lit skin, as cameras record it. */
 const TONES: [SkinTone, number][] = [
@@ -49,7 +53,7 @@ export async function readSkin(photo: Pixels, mask: Mask): Promise<SkinReading> 
     return [color.l, color.a, color.b];
   });
   // Light is judged by the brightest things in the photo and never by the skin, so dark skin is not "too dark".
-  const [brightest, ...cast] = medianOf(between(all, 0.97, 1));
+  const [brightest] = medianOf(between(all, 0.98, 1));
   if (brightest < 42) return { retake: 'too_dark' };
 
   const isCentral = (place: number, size: number): boolean =>
@@ -67,16 +71,25 @@ export async function readSkin(photo: Pixels, mask: Mask): Promise<SkinReading> 
   const [lightness, a, b] = medianOf(
     between(
       skin.map((cell) => all[cell]!),
-      0.45,
-      0.9,
+      0.7,
+      0.95,
     ),
   );
   const hue = (Math.atan2(b, a) * 180) / Math.PI;
   const chroma = Math.hypot(a, b);
-  const isSkinColor = hue > 15 && hue < 85 && chroma > 5 && chroma < 46;
-  if (!isSkinColor || Math.hypot(...cast) > 34) return { retake: 'tinted' };
+  // Very deep skin can be close to grey, where hue means nothing.
+  const isNearGrey = lightness < 45 && chroma < 10;
+  const isSkinColor = isNearGrey || (hue > 15 && hue < 85 && chroma > 5 && chroma < 50);
+  // Coloured light leaves nothing in the photo grey, whereas a coloured shirt or wall does.
+  const cast = quantile(
+    between(all, 0.3, 1).map(([, ...ab]) => Math.hypot(...ab)),
+    0.02,
+  );
+  if (!isSkinColor || cast > MOST_CAST) return { retake: 'tinted' };
+
+  const exposed = lightness * Math.min(MOST_GAIN, Math.max(1, WHITE / brightest));
   return {
-    skinTone: TONES.find(([, least]) => lightness >= least)![0],
-    undertone: undertoneOf(lightness, hue),
+    skinTone: TONES.find(([, least]) => exposed >= least)![0],
+    undertone: isNearGrey ? 'cool' : undertoneOf(lightness, hue),
   };
 }

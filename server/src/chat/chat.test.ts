@@ -40,12 +40,14 @@ await new Promise<void>((listening) => model.listen(0, '127.0.0.1', listening));
 const weather = await startWeatherServer((day, latitude) => ({
   temperature_2m_max: latitude < 0 ? 31 : 16 + day,
 }));
-const server = await startTestServer({
-  WEATHER_URL: weather.url,
-  LLM_URL: `http://127.0.0.1:${(model.address() as AddressInfo).port}/v1`,
-  LOG_LEVEL: 'error',
-});
-await server.service.prepare();
+const server = await startTestServer(
+  {
+    WEATHER_URL: weather.url,
+    LLM_URL: `http://127.0.0.1:${(model.address() as AddressInfo).port}/v1`,
+    LOG_LEVEL: 'error',
+  },
+  { ready: true },
+);
 afterAll(async () => {
   await Promise.all([server.close(), weather.close()]);
   model.close();
@@ -175,8 +177,8 @@ test('a repeated message is answered once, and threads belong to their owner', a
     'assistant',
   ]);
 
-  await stranger.call(deleteChatThread, ask);
-  expect((await stranger.call(listChatMessages, ask)).messages).toEqual([]);
+  expect((await stranger.send(deleteChatThread, ask)).status).toBe(404);
+  expect((await stranger.send(listChatMessages, ask)).status).toBe(404);
   expect((await owner.call(listChatThreads)).threads).toMatchObject([{ title: 'Gym today' }]);
   await owner.call(deleteChatThread, ask);
   expect((await owner.call(listChatThreads)).threads).toEqual([]);

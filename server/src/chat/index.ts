@@ -17,7 +17,7 @@ import { addPhoto, readPhoto, removeExpiredPhotos, removePhotos } from './photos
 import { loadLexicons } from './reading/lexicon';
 import { openSentenceModel } from './reading/sentences';
 import { reply } from './stylist';
-import { listExchanges, listThreads, messagesOf, removeThread } from './threads';
+import { listExchanges, listThreads, messagesOf, removeThread, requireExchanges } from './threads';
 
 export { readOccasion } from './reading';
 
@@ -63,11 +63,11 @@ export function chatFeature(platform: Platform, { forecaster }: { forecaster: Fo
       );
       api.route(listChatThreads, async ({ userId }) => ({ threads: await listThreads(db, userId, 500) }));
       api.route(listChatMessages, async ({ userId, params }) => ({
-        messages: (await listExchanges(db, { userId, threadId: params.id }, 50)).flatMap(messagesOf),
+        messages: (await requireExchanges(db, { userId, threadId: params.id }, 50)).flatMap(messagesOf),
       }));
       api.route(deleteChatThread, async ({ userId, params }) => {
         const key = { userId, threadId: params.id };
-        const exchanges = await listExchanges(db, key, ALL);
+        const exchanges = await requireExchanges(db, key, ALL);
         await removePhotos(
           platform,
           userId,

@@ -2,6 +2,7 @@ import { type ChatMessage, type ChatThread, getChatImage, routePath } from '@out
 import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { v5 as derivedId } from 'uuid';
 import type { Db } from '../db';
+import { ApiError } from '../http/api-error';
 import { chatExchanges, chatImages, chatThreads } from './tables';
 import type { Topic } from './topic';
 
@@ -93,6 +94,13 @@ export function addExchange(
     if (added) await tx.update(chatThreads).set({ topic, updatedAt }).where(isThread(exchange));
     return added ?? (await findExchange(tx, exchange, exchange.id))!;
   });
+}
+
+/** A thread always has a message, so one with none is not the caller's. */
+export async function requireExchanges(db: Db, key: ThreadKey, limit: number): Promise<Exchange[]> {
+  const exchanges = await listExchanges(db, key, limit);
+  if (exchanges.length === 0) throw new ApiError('not_found');
+  return exchanges;
 }
 
 export async function removeThread(db: Db, key: ThreadKey): Promise<void> {

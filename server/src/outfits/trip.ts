@@ -22,7 +22,12 @@ export async function packFor(
   const suggested: SuggestedDay[] = [];
   const pack = (garments: readonly Garment[]): void =>
     garments.forEach((garment) => packed.set(garment.id, garment));
-  for (const { date } of days) pack(mainPlan(closet, date)?.garments ?? []);
+  // An ordinary day's plan was made for home, so only events come along.
+  const events = {
+    ...closet,
+    planned: closet.planned.filter(({ plan }) => plan.kind === 'event' || plan.label),
+  };
+  for (const { date } of days) pack(mainPlan(events, date)?.garments ?? []);
 
   function dress(day: Day, occasion: Occasion, recent: Wearing[]): Promise<Outfit> {
     const wears = (id: string, among: Wearing[]): number =>
@@ -41,7 +46,7 @@ export async function packFor(
   }
 
   for (const day of days) {
-    const planned = mainPlan(closet, day.date);
+    const planned = mainPlan(events, day.date);
     const occasion = planned?.occasion ?? usual;
     const outfit = planned?.look
       ? { garments: planned.garments, look: planned.look, reasons: [{ key: 'reasons.planned' }], missing: [] }

@@ -95,7 +95,11 @@ async function openCities(): Promise<Cities> {
     named(text) {
       const [name = '', ...regionParts] = text.split(',').map(plain);
       if (!name) return undefined;
-      const matches = cities.filter(({ names }) => names.includes(`,${name},`));
+      // Bordeaux was once called Porto, so a city's own name counts for more than its others.
+      const weight = (city: City): number => city.population * (plain(city.name) === name ? 20 : 1);
+      const matches = cities
+        .filter(({ names }) => names.includes(`,${name},`))
+        .sort((a, b) => weight(b) - weight(a));
       const isInRegion = ({ country }: City): boolean =>
         [country, regions.of(country) ?? ''].some((region) => regionParts.includes(plain(region)));
       return matches.find(isInRegion) ?? matches[0];
@@ -104,7 +108,8 @@ async function openCities(): Promise<Cities> {
       const name = plain(word.replaceAll(',', ''));
       for (let length = name.length; length >= Math.max(4, name.length - LONGEST_ENDING); length--) {
         const pattern = new RegExp(`,${name.slice(0, length)}[aiyаяь]?,`);
-        const city = large.find(({ names }) => pattern.test(names));
+        const matches = large.filter(({ names }) => pattern.test(names));
+        const city = matches.find((each) => plain(each.name) === name) ?? matches[0];
         if (city) return city;
       }
       return undefined;

@@ -59,8 +59,13 @@ test('finds cities by any of their names', async () => {
     'Paris',
     'Paris, US',
     'London, Canada',
+    'Porto',
+    'Roma',
+    'Wien',
   ];
-  expect(names.map((name) => cities.named(name)?.country).join(' ')).toBe('DE JP EG RU IN BR FR US CA');
+  expect(names.map((name) => cities.named(name)?.country).join(' ')).toBe(
+    'DE JP EG RU IN BR FR US CA PT IT AT',
+  );
   expect(['Nowhereville', ',', '.*'].map(cities.named)).toEqual([undefined, undefined, undefined]);
 });
 

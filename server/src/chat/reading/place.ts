@@ -6,6 +6,10 @@ const MOST_TRIES = 6;
 /** Written without a capital, only a city this large is not more likely a common word. */
 const METROPOLIS = 1_000_000;
 
+/** A small town's exact name is more often a large city's inflected one. */
+const mostLikely = (exact?: City, inflected?: City): City | undefined =>
+  exact && exact.population >= 100_000 ? exact : (inflected ?? exact);
+
 /** The city that a message names. The reply repeats it, so a wrong guess shows. */
 export async function readPlace(message: string, spotted: Spotted): Promise<City | undefined> {
   const { language, placeWords } = spotted.lexicon;
@@ -30,9 +34,10 @@ export async function readPlace(message: string, spotted: Spotted): Promise<City
       if (isCue || start + length > words.length || name.length < (/^\p{Lu}+$/u.test(name) ? 3 : 4)) continue;
       const inflects =
         length === 1 && isCapitalised(name) && !['en', 'de', 'fr', 'es', 'it'].includes(language);
-      const city =
-        (inflects ? cities.inflected(name) : undefined) ??
-        (placeWords.length > 0 ? cities.named(name) : undefined);
+      const city = mostLikely(
+        placeWords.length > 0 ? cities.named(name) : undefined,
+        inflects ? cities.inflected(name) : undefined,
+      );
       if (city && (isCapitalised(name) || city.population >= METROPOLIS)) return city;
     }
   }

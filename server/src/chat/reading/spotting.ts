@@ -62,7 +62,8 @@ export async function spot(message: string, expected: Language): Promise<Spotted
         lexicon.language === expected ? 1.3 * evidence + 5 * Number(isInScriptOf(text, lexicon)) : evidence,
     };
   });
-  return readings.reduce((best, reading) => (reading.score > best.score ? reading : best));
+  const own = readings.find(({ lexicon }) => lexicon.language === expected)!;
+  return readings.reduce((best, reading) => (reading.score > best.score ? reading : best), own);
 }
 
 /** Whether the text shares any letter with the language's cues. */

@@ -2,7 +2,6 @@ import {
   type Category,
   CATEGORY_OF_TYPE,
   Color,
-  COLOR_SWATCHES,
   defaultTraits,
   type Department,
   type GarmentTraits,
@@ -12,9 +11,9 @@ import {
   type Piece,
   type WardrobeItem,
 } from '@outfit/contract';
-import { formatHex, lab65 } from 'culori';
+import { colorsNamed, lab65 } from 'culori';
 import { classifyGarment } from '../../shops/rules/garment';
-import { nameColor } from '../../vision/describe/color';
+import { labOfColor, nameColor } from '../../vision/describe/color';
 import type { Appearance, Lab } from '../../vision/describe/types';
 
 /** All that the composer knows of a piece, whether it is owned, in a shop or seen in a photo. */
@@ -32,8 +31,12 @@ export interface Garment extends GarmentTraits {
   piece: Piece;
 }
 
-function labOf(color: string): Lab | null {
-  const found = lab65(COLOR_SWATCHES[color as Color] ?? formatHex(color.replaceAll('_', '')));
+/** Of one of our colours, a CSS colour name or a hex code. */
+function labOf(name: string): Lab | null {
+  const ours = Color.safeParse(name).data;
+  if (ours) return labOfColor(ours);
+  const css = name.replaceAll('_', '');
+  const found = Object.hasOwn(colorsNamed, css) || /^#[\da-f]{6}$/.test(css) ? lab65(css) : undefined;
   return found ? [found.l, found.a, found.b] : null;
 }
 

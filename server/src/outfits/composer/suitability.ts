@@ -14,17 +14,23 @@ const COMFORT: Record<Category, Range[]> = {
   bottom:    [[20, 99], [10, 99], [-99, 29], [-99, 18], [-99, 10]],
   dress:     [[21, 99], [10, 99], [0, 23], [-99, 17], [-99, 10]],
   outerwear: [[10, 25], [4, 24], [6, 19], [-99, 13], [-99, 8]],
-  shoes:     [[20, 99], [9, 99], ANY, [-99, 18], [-99, 8]],
+  shoes:     [[20, 99], [9, 99], [-99, 27], [-99, 18], [-99, 8]],
   bag:       [ANY, ANY, ANY, ANY, ANY],
   accessory: [[19, 99], [21, 99], ANY, [-99, 11], [-99, 5]],
 };
+
+/** Further outside its range than this, a piece is wrong for the weather. */
+const TOLERANCE = 4;
 
 function degreesOff(garment: Garment, brief: Brief): number {
   const [coldest, hottest] = COMFORT[garment.category][garment.warmth - 1]!;
   const tempC = feltTempC(brief);
   const tooColdBy = coldest - tempC;
   // Tights, a coat or both make up for a light piece, though not for a summer one.
-  return Math.max(0, tempC - hottest, garment.warmth === 1 ? tooColdBy : Math.min(4, tooColdBy / 2));
+  const cold = garment.warmth === 1 ? tooColdBy : Math.min(TOLERANCE, tooColdBy / 2);
+  // Jeans and sneakers are second best in a heatwave, but never wrong.
+  const isStaple = garment.warmth === 3 && (garment.category === 'bottom' || garment.category === 'shoes');
+  return Math.max(0, cold, Math.min(tempC - hottest, isStaple ? TOLERANCE : Infinity));
 }
 
 function formalityOff({ formality }: Garment, { occasion, wishes }: Brief): number {
@@ -36,7 +42,7 @@ function formalityOff({ formality }: Garment, { occasion, wishes }: Brief): numb
 }
 
 export const isWrongForWeather = (garment: Garment, brief: Brief): boolean =>
-  degreesOff(garment, brief) > 4 ||
+  degreesOff(garment, brief) > TOLERANCE ||
   (expectsRain(brief) && feltTempC(brief) < 26 && garment.type === 'sandals');
 
 export function isWrongForOccasion(garment: Garment, brief: Brief): boolean {
