@@ -121,23 +121,29 @@ export function createWeb({ namedHosts = [], retries = 0 }: WebOptions = {}): We
   const stream: Web['stream'] = async (address, { maxBytes, timeoutMs, accept = '*/*', signal }) => {
     if (!URL.canParse(String(address))) throw new WebError('refused', 'that is not a web address');
     let url = new URL(address);
-    const deadline = new AbortController();
-    // A timer of our own: Node may collect an `AbortSignal.timeout` that only `AbortSignal.any` refers to.
+    // Not `AbortSignal.any`: Node 20 keeps a trace of every signal made from a long-lived one.
+    const stop = new AbortController();
+    const abort = (): void => stop.abort(signal?.reason);
     const timer = setTimeout(
-      () => deadline.abort(new WebError('timeout', `${url.host} took too long`)),
+      () => stop.abort(new WebError('timeout', `${url.host} took too long`)),
       timeoutMs,
     ).unref();
-    const stop = signal ? AbortSignal.any([signal, deadline.signal]) : deadline.signal;
+    if (signal?.aborted) abort();
+    signal?.addEventListener('abort', abort);
+    function release(): void {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', abort);
+    }
     async function* bodyOf(response: Response): AsyncGenerator<Uint8Array> {
       try {
         yield* cappedBody(response, url, maxBytes);
       } finally {
-        clearTimeout(timer);
+        release();
       }
     }
     try {
       for (let hop = 0; hop <= MOST_REDIRECTS; hop++) {
-        const response = await send(url, accept, stop);
+        const response = await send(url, accept, stop.signal);
         const { ok, status, headers } = response;
         if (ok) return { url, headers, body: bodyOf(response) };
         await response.body?.cancel();
@@ -147,7 +153,7 @@ export function createWeb({ namedHosts = [], retries = 0 }: WebOptions = {}): We
       }
       throw new WebError('unreachable', `${url.host} redirects too often`);
     } catch (error) {
-      clearTimeout(timer);
+      release();
       throw asWebError(error, url);
     }
   };

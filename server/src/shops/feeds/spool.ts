@@ -9,7 +9,7 @@ import type { FeedRow } from './row';
 /** Gathers the rows of each group, however far apart they lie, on disk: memory holds three numbers a row. */
 export interface Spool {
   add(group: string, row: FeedRow): Promise<void>;
-  /** In the order of each group's first row. */
+  /** In the order of each group's first row. Nothing may be added afterwards. */
   groups(): AsyncGenerator<FeedRow[]>;
   close(): Promise<void>;
 }
@@ -26,6 +26,7 @@ export async function openSpool(): Promise<Spool> {
   const lastRowOfGroup = new Map<string, number>();
   const previousRow: number[] = [];
   const offsets = [0];
+  let lastRows: Int32Array | undefined;
   let unwritten = '';
 
   async function flush(): Promise<void> {
@@ -52,7 +53,9 @@ export async function openSpool(): Promise<Spool> {
     },
     async *groups() {
       await flush();
-      for (const last of lastRowOfGroup.values()) {
+      lastRows ??= Int32Array.from(lastRowOfGroup.values());
+      lastRowOfGroup.clear();
+      for (const last of lastRows) {
         const rows: FeedRow[] = [];
         for (let index = last; index >= 0; index = previousRow[index]!) {
           if (rows.push(rowAt(index)) > LARGEST_GROUP) {

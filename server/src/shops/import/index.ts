@@ -40,18 +40,18 @@ export async function applyFeed(
   await db.update(shops).set({ endedAt: null }).where(thisShop);
   const survey = await updatePrices(run);
   const hasSoldOut = report.skipped.some(({ reason }) => reason === SKIP.soldOut);
-  if (survey.kept.size + survey.unindexed.size === 0 && !hasSoldOut) throw nothingToOffer(report);
+  if (survey.kept.size + survey.unindexed.length === 0 && !hasSoldOut) throw nothingToOffer(report);
 
   // A feed that shares nothing with the last one replaces it only once some of it has proved usable.
   let settled = false;
   async function settle(): Promise<void> {
     if (settled) return;
     settled = true;
-    await withdrawAllBut(run, stillListed);
+    await withdrawAllBut(run, survey.kept);
     await db.update(shops).set({ readAt }).where(thisShop);
     if (!shop.sample) await retireSampleShop(catalogue);
   }
-  const stillListed = new Set([...survey.kept, ...survey.unindexed]);
+
   if (survey.kept.size > 0 || (hasSoldOut && shop.report)) await settle();
   await indexPictures(run, survey, settle);
   if (!settled) throw nothingToOffer(report);

@@ -149,16 +149,17 @@ async function replacePictures(run: ImportRun, batch: Indexed[]): Promise<void> 
 export async function indexPictures(
   run: ImportRun,
   { kept, unindexed }: Survey,
-  onSaved: () => Promise<void>,
+  beforeSaving: () => Promise<void>,
 ): Promise<void> {
-  const total = unindexed.size;
+  const total = unindexed.length;
   if (total === 0) return;
   const unsaved: RecentReadings = new LRUCache({ max: 4 * BATCH });
   async function* waiting(): AsyncGenerator<Omit<Indexed, 'pictured'>> {
+    let [place, next] = [0, 0];
     for await (const product of run.feed.products()) {
-      if (!isOfferable(product)) continue;
-      const id = idOf(run.shop, product);
-      if (unindexed.delete(id)) yield { id, product };
+      if (place++ !== unindexed[next] || !isOfferable(product)) continue;
+      yield { id: idOf(run.shop, product), product };
+      if (++next === total) return;
     }
   }
 
@@ -182,6 +183,7 @@ export async function indexPictures(
     BATCH,
   )) {
     const batch = results.flat();
+    if (batch.length > 0) await beforeSaving();
     await insertNew(
       run,
       batch.filter(({ id }) => !kept.has(id)),
@@ -190,7 +192,7 @@ export async function indexPictures(
       run,
       batch.filter(({ id }) => kept.has(id)),
     );
-    if (batch.length > 0) await onSaved();
+
     done += results.length;
     run.progress(
       () =>

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { readFile, realpath, stat } from 'node:fs/promises';
 import { dirname, isAbsolute, relative, resolve, sep } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -53,6 +54,8 @@ export function feedPictures(source: string, settings: FeedSettings, signal: Abo
   const web = webForFeed(source, settings);
   const feedUrl = webAddressOf(source);
   let failuresInARow = 0;
+  // Each download in flight listens to it.
+  setMaxListeners(0, signal);
 
   async function download(url: URL): Promise<Uint8Array | Skip> {
     try {

@@ -10,8 +10,13 @@ import { idOf, type ImportRun, inBatches, type Listed, listedOf, pictureVersionO
 export interface Survey {
   /** Known products that the feed still offers. */
   kept: Set<string>;
-  /** Products whose picture is new or changed. */
-  unindexed: Set<string>;
+  /** The places in the feed, in order, of products whose picture is new or changed. */
+  unindexed: number[];
+}
+
+interface Placed {
+  product: OfferableProduct;
+  place: number;
 }
 
 const BATCH = 200;
@@ -45,16 +50,16 @@ async function relist(
 
 async function surveyBatch(
   run: ImportRun,
-  batch: OfferableProduct[],
+  batch: Placed[],
   unwearable: ReadonlySet<string>,
   survey: Survey,
 ): Promise<void> {
-  const ids = batch.map((product) => idOf(run.shop, product));
+  const ids = batch.map(({ product }) => idOf(run.shop, product));
   const rows = await run.db.select(lightColumns).from(products).where(inArray(products.id, ids));
   const knownById = new Map(rows.map((row) => [row.id, row]));
-  const pictures = await pMap(batch, (product) => run.pictures.find(product.picture), { concurrency: 8 });
+  const pictures = await pMap(batch, ({ product }) => run.pictures.find(product.picture), { concurrency: 8 });
 
-  for (const [at, product] of batch.entries()) {
+  for (const [at, { product, place }] of batch.entries()) {
     const [id, picture] = [ids[at]!, pictures[at]!];
     const known = knownById.get(id);
     const version = isSkip(picture) ? undefined : pictureVersionOf(product, picture);
@@ -62,7 +67,7 @@ async function surveyBatch(
       countSkip(run.report.skipped, { reason: SKIP.pictureUnwearable }, product.productId);
       continue;
     }
-    if (version && version !== known?.pictureVersion) survey.unindexed.add(id);
+    if (version && version !== known?.pictureVersion) survey.unindexed.push(place);
     // A known product whose picture has gone missing keeps our copy.
     if (known) {
       survey.kept.add(id);
@@ -78,11 +83,14 @@ export async function updatePrices(run: ImportRun): Promise<Survey> {
     .from(unwearablePictures)
     .where(eq(unwearablePictures.shopId, run.shop.id));
   const unwearable = new Set(rejected.map((row) => row.pictureVersion));
-  const survey: Survey = { kept: new Set(), unindexed: new Set() };
+  const survey: Survey = { kept: new Set(), unindexed: [] };
   let count = 0;
   for await (const batch of inBatches(run.feed.products(), BATCH)) {
     for (const { skip, productId } of batch) if (skip) countSkip(run.report.skipped, skip, productId);
-    await surveyBatch(run, batch.filter(isOfferable), unwearable, survey);
+    const offerable = batch.flatMap((product, at) =>
+      isOfferable(product) ? [{ product, place: count + at }] : [],
+    );
+    await surveyBatch(run, offerable, unwearable, survey);
     count += batch.length;
     run.progress(() => `Checked ${counted(count, 'product')}`);
   }
