@@ -29,6 +29,6 @@ export function withPictures<T extends AnyRecord>(record: T, replacements: Map<s
     };
   }
   if (!('category' in record)) return record;
-  const item: Records['wardrobe'] = withOffer(record);
+  const item = withOffer<Records['wardrobe']>(record);
   return { ...record, ...item, ...(item.imageUrl && { imageUrl: replaced(item.imageUrl) }) };
 }
