@@ -8,7 +8,7 @@ import { runProgram, type ServerProcess, startServer } from './support/program';
 import { anItem } from './support/records';
 import { blankPhoto, endOfScan, uploadPhoto } from './support/samples';
 
-// One folder's life, in order: served, killed, used without a server, backed up and restored.
+// One embedded folder's life, in order: served, killed, used without a server, backed up and restored.
 
 let storage: TestStorage;
 let server: ServerProcess;

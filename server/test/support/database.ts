@@ -4,12 +4,14 @@ import { cp, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
+import { backupTask } from '../../src/backup/command';
 import { openPlatform, type Platform } from '../../src/platform';
 import { migrationsPath } from '../../src/paths';
 import { openService } from '../../src/service';
 import type { Environment } from '../../src/settings';
 import { EMBEDDER_ID } from '../../src/vision/describe/types';
 import { withFileLock } from '../../src/vision/models/store';
+import { runQuietly } from './tasks';
 
 export interface TestStorage {
   /** DATA_DIR, with DATABASE_URL when tests run on PostgreSQL. */
@@ -39,6 +41,18 @@ export async function embeddedStorage({ stocked = false } = {}): Promise<TestSto
   const DATA_DIR = await scratchFolder();
   await cp(await templateFolder(stocked), DATA_DIR, { recursive: true });
   return { env: { DATA_DIR }, remove: () => rm(DATA_DIR, { recursive: true, force: true }) };
+}
+
+/** A backup of a stocked sample shop, for a database that cannot be copied as a folder. */
+export async function stockBackup(): Promise<string> {
+  const path = `${await templateFolder(true)}.tgz`;
+  await withFileLock(path, async () => {
+    if (existsSync(path)) return;
+    const storage = await embeddedStorage({ stocked: true });
+    const service = await openService(storage.env, () => {});
+    await runQuietly(service, backupTask, { path }).finally(service.close).finally(storage.remove);
+  });
+  return path;
 }
 
 /** A new database on the server of `serverUrl`. */

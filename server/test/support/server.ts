@@ -1,12 +1,14 @@
 import { startSession } from '../../src/accounts/sessions';
 import { userOfAddress } from '../../src/accounts/users';
+import { restoreTask } from '../../src/backup/command';
 import { createHttpServer } from '../../src/http/server';
 import type { Platform } from '../../src/platform';
 import { openService, type Service } from '../../src/service';
 import type { Environment } from '../../src/settings';
 import type { Task } from '../../src/task';
 import { type Client, codeIn, createClient, newAddress, signInByEmail, type TestUser } from './client';
-import { embeddedStorage, testStorage } from './database';
+import { embeddedStorage, stockBackup, testStorage } from './database';
+import { runQuietly } from './tasks';
 
 export interface TestServer {
   url: string;
@@ -35,6 +37,8 @@ export async function startTestServer(
   const service = await openService({ ...storage.env, ...env }, (line) => printed.push(line));
   const http = await createHttpServer(service);
   const url = await http.listen({ port: 0, host: '127.0.0.1' });
+  if (ready && storage.env.DATABASE_URL)
+    await runQuietly(service, restoreTask, { path: await stockBackup(), replace: true });
   if (ready) await service.prepare();
   await service.platform.jobs.work();
 
@@ -51,16 +55,7 @@ export async function startTestServer(
       const session = await startSession(db, await userOfAddress(db, email));
       return { ...session, email, ...createClient(url, session.accessToken) };
     },
-    async runTask(task, input) {
-      const lines: string[] = [];
-      const terminal = {
-        result: (line: string) => lines.push(line),
-        progress() {},
-        signal: new AbortController().signal,
-      };
-      await service.runTask(task.name, input, terminal);
-      return lines;
-    },
+    runTask: (task, input) => runQuietly(service, task, input),
     async close() {
       await http.close();
       await service.close();
