@@ -95,7 +95,7 @@ export async function exportFeatures(
   const recorder = new Recorder(await loadImageEncoder(modelStore(), threads));
   let turn = 0;
   for await (const labelled of labelledPhotos(dataDir, 'ccp')) {
-    if (++turn > limit) break;
+    turn++;
     if (turn % 4 === 0) await recordStudioView(recorder, labelled, turn / 4);
     for (const item of labelled.items) {
       const small = ['shoes', 'bag', 'accessory'].includes(item.category);
@@ -108,7 +108,7 @@ export async function exportFeatures(
   }
   turn = 0;
   for await (const { photo, items } of labelledPhotos(dataDir, 'flatlay')) {
-    if (++turn > limit) break;
+    turn++;
     await recorder.record(
       'flatlay',
       await viewOf(photo, WHOLE, ITEM_GRIDS[turn % ITEM_GRIDS.length]!),

@@ -20,7 +20,7 @@ WIDTH, REGISTERS, EMBEDDING_SIZE = 768, 7, 256
 LOGIT_SCALE = 117.0
 """SigLIP's own."""
 TYPE_DECAY = 2e-4
-PLAIN_HEAD_START = 1.0
+WHITENING = 0.35
 COLOR_UNITS_PER_LOGIT = 1.5
 
 Layer = tuple[Tensor, Tensor]
@@ -118,6 +118,8 @@ def fit_projections(features: Features) -> tuple[Layer, Layer]:
     spread = images.T @ images / len(images) + 0.3 * phrases.T @ phrases / len(phrases)
     keep = torch.eye(WIDTH) - nuisances @ nuisances.T
     axes = torch.linalg.eigh(keep @ spread @ keep).eigenvectors.T.flip(0)[:EMBEDDING_SIZE]
+    # The first axes mostly tell one category from another, and would drown the details.
+    axes = axes / (images @ axes.T).std(0)[:, None] ** WHITENING
     return (axes, -axes @ image_centre), (axes, -axes @ text_centre)
 
 
@@ -125,8 +127,6 @@ def main(work: str, output: str) -> None:
     features = read_features(Path(work))
     prompts = features.prompts
     layers = {name: zero_shot(prompts[name]) for name in ("patterns", "clothing", "notClothing")}
-    # Most clothes are plain (the first pattern), and a pattern named wrongly is worse than none.
-    layers["patterns"][1][0] = PLAIN_HEAD_START
     layers["colors"] = zero_shot(prompts["colors"], COLOR_UNITS_PER_LOGIT * LOGIT_SCALE)
     layers["types"] = fit_types(features)
     layers["patchCategories"] = fit_patch_categories(features)

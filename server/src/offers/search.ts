@@ -60,24 +60,32 @@ export async function nearestProducts(
   const distance = innerProduct(
     products.embedding,
     Array.from(embedding, (value) => Number(value.toPrecision(4))),
-  )
-    .mapWith(Number)
-    .as('distance');
-  const rows = await db.transaction(async (tx) => {
+  );
+  const nearestBy = (from: Db, order: SQL): Promise<Neighbour[]> =>
+    from
+      .select({
+        id,
+        shopId,
+        groupId,
+        pictureId,
+        appearance,
+        cosine: sql`${distance}`.mapWith((negated) => -negated),
+      })
+      .from(products)
+      .where(conditionsOf(filter))
+      .orderBy(order)
+      .limit(limit);
+
+  const found = await db.transaction(async (tx) => {
     // Without an iterative scan, the index stops after its first few results however many the filter removes.
     await tx.execute(sql`select
       set_config('hnsw.ef_search', ${String(Math.max(limit, LEAST_SEARCH_WIDTH))}, true),
       set_config('hnsw.iterative_scan', 'relaxed_order', true)`);
-    return tx
-      .select({ id, shopId, groupId, pictureId, appearance, distance })
-      .from(products)
-      .where(conditionsOf(filter))
-      .orderBy(distance)
-      .limit(limit);
+    return nearestBy(tx, distance);
   });
-  return rows
-    .map(({ distance: negated, ...row }) => ({ ...row, cosine: -negated }))
-    .sort((a, b) => b.cosine - a.cosine);
+  // Few products pass the filter, then, and the index may have missed some. Adding 0 keeps it out of the plan.
+  if (found.length < limit) return nearestBy(db, sql`(${distance}) + 0`);
+  return found.sort((a, b) => b.cosine - a.cosine);
 }
 
 /** Nearest to `embedding` first, or newest first without one. */

@@ -73,7 +73,7 @@ function isFormOf(word: string, listed: string, inflects: boolean): boolean {
   );
 }
 
-async function phrasesOf(language: Language): Promise<Phrase[]> {
+async function listPhrases(language: Language): Promise<Phrase[]> {
   const t = await translatorFor(language);
   const listed = (key: string, meaning: Meaning): [string, Meaning][] =>
     t(key)
@@ -92,6 +92,13 @@ async function phrasesOf(language: Language): Promise<Phrase[]> {
     .map(([text, meaning]) => ({ words: wordsOf(text, language).map(bare), meaning }))
     .filter(({ words }) => words.length > 0)
     .sort((a, b) => b.words.length - a.words.length);
+}
+
+const knownPhrases = new Map<Language, Phrase[]>();
+
+async function phrasesOf(language: Language): Promise<Phrase[]> {
+  if (!knownPhrases.has(language)) knownPhrases.set(language, await listPhrases(language));
+  return knownPhrases.get(language)!;
 }
 
 /** Reads words such as "in green, longer, no stripes", in the user's language or in English. */

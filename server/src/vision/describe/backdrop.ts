@@ -9,6 +9,9 @@ const SMOOTH_STEP = 3;
 const EDGE_STEP = 9;
 /** How far a backdrop's shading strays from its colour at the corners. */
 const BACKDROP_RANGE = 45;
+/** Backdrop that is enclosed, as between a sandal's straps, is known only by a colour this close. */
+const ENCLOSED_RANGE = 24;
+const ENCLOSED_COVERAGE = 90;
 
 export interface Subject {
   /** Around everything that stands out from the backdrop. */
@@ -40,6 +43,10 @@ function floodBackdrop(small: Pixels): Mask {
       }
     }
   }
+  data.forEach((coverage, at) => {
+    const beside = at - (at % SIDE);
+    if (coverage && !data[beside] && step(small, at, beside) <= ENCLOSED_RANGE) data[at] = ENCLOSED_COVERAGE;
+  });
   return { width: SIDE, height: SIDE, data };
 }
 

@@ -15,7 +15,7 @@ const SHADES: Record<Color, string[]> = {
   brown: ['#3F2C22', '#7C5238', '#6B5848'],
   burgundy: ['#45171F', '#7E2A44'],
   red: ['#96202A', '#E5403C'],
-  pink: ['#E0457F', '#F0CFD0', '#C78B90'],
+  pink: ['#E0457F', '#F0CFD0', '#C78B90', '#F08A85'],
   orange: ['#B9562B', '#F59B6B'],
   yellow: ['#C59A2C', '#F3E58C'],
   olive: ['#42442F', '#85835C'],
@@ -24,7 +24,7 @@ const SHADES: Record<Color, string[]> = {
   light_blue: ['#8AA2BC', '#C5D8EA'],
   blue: ['#4F6887', '#2438A5', '#2B8AD3'],
   navy: ['#1B2030', '#2F3C58'],
-  purple: ['#452A55', '#B7A0D0', '#9A3A8C'],
+  purple: ['#452A55', '#B7A0D0', '#CBC2D8', '#9A3A8C'],
 };
 
 function toLab(color: Parameters<typeof lab65>[0]): Lab {

@@ -2,7 +2,6 @@ import {
   CATEGORIES,
   CATEGORY_OF_TYPE,
   GARMENT_TYPES,
-  PATTERNS,
   type Category,
   type GarmentType,
 } from '@outfit/contract';
@@ -10,6 +9,7 @@ import { assetPath } from '../../paths';
 import { readLinear } from '../models/layers';
 import { openWeights } from '../models/safetensors';
 import { nameColor } from './color';
+import { namePattern } from './pattern';
 import type { Appearance, Lab } from './types';
 import { best, dot, softmax, unit } from './vectors';
 
@@ -19,11 +19,6 @@ export interface Classification {
   /** How likely the picture is to show something to wear, from 0 to 1. */
   clothing: number;
   categories: Record<Category, number>;
-}
-
-export interface Told {
-  category?: Category;
-  type?: GarmentType;
 }
 
 type Head = (input: Float32Array) => Float32Array;
@@ -54,14 +49,14 @@ export class Heads {
   }
 
   appearance(pooled: Float32Array, lab: Lab, category: Category, knownType?: GarmentType): Appearance {
-    const patterns = this.patterns(pooled);
+    const kind = knownType ? { type: knownType } : this.guessType(pooled, category);
     return {
       embedding: unit(this.imageProjection(pooled)),
-      ...(knownType ? { type: knownType } : this.guessType(pooled, category)),
+      ...kind,
       // Pixels alone would call a white shirt in shadow grey.
       color: nameColor(lab, this.colors(pooled)),
       lab,
-      pattern: best(PATTERNS, (_, index) => patterns[index]!),
+      pattern: namePattern(kind.type, this.patterns(pooled)),
     };
   }
 

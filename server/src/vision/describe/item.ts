@@ -8,7 +8,7 @@ import { coverageOf, patchCoverage, viewOf, widen, type View } from './view';
 
 export const CONTEXT_MARGIN = 0.08;
 /** What surrounds an item still says something about it, such as how long it is. */
-const SURROUNDINGS_WEIGHT = 0.1;
+const SURROUNDINGS_WEIGHT = 0.05;
 
 /** A scan's time grows with its patches, so its items share this many. */
 const PATCHES_PER_SCAN = 360;

@@ -1,11 +1,12 @@
 import { CATEGORIES, CATEGORY_OF_TYPE, type Box, type Category } from '@outfit/contract';
 import { SIGLIP_PATCH, type ImageEncoder } from '../models/siglip';
 import { WHOLE, type Pixels } from '../photo/pixels';
+import type { Told } from '../types';
 import { findSubject } from './backdrop';
-import type { Classification, Heads, Told } from './heads';
-import { CONTEXT_MARGIN, focusOn, LARGEST_GRID } from './item';
+import type { Classification, Heads } from './heads';
+import { focusOn, LARGEST_GRID } from './item';
 import type { ProductReading } from './types';
-import { best } from './vectors';
+import { best, dot } from './vectors';
 import { coverageOf, viewOf, widen, type View } from './view';
 
 /** A white garment can be mistaken for its backdrop, so the backdrop keeps a little weight. */
@@ -13,6 +14,9 @@ const BACKDROP_WEIGHT = 0.15;
 /** A product that fills less of the first view than this, as a top in a full-length shot does, gets a closer look. */
 const LEAST_SHARE_OF_VIEW = 0.4;
 const SURELY_THERE = 0.6;
+const LEAST_REACH = 0.2;
+const SECOND_LOOK_MARGIN = 0.18;
+const STRAY_SHARE = 0.25;
 const LEAST_CLOTHING_ODDS = { named: 0.02, unnamed: 0.3 };
 
 /** The feed is believed, unless it names no type and the picture plainly shows something else. */
@@ -29,17 +33,24 @@ function chooseCategory(
 
 /** Around the patches that show the product, in the whole picture's terms; null when none surely does. */
 function boxOfPatches({ grid, box }: View, shares: Float32Array): Box | null {
-  const peak = Math.max(...shares);
-  if (peak < SURELY_THERE) return null;
-  const patches = [...shares.keys()].filter((patch) => shares[patch]! >= peak / 2);
-  const span = (places: number[]): [number, number] => [
-    Math.min(...places) / grid,
-    (Math.max(...places) + 1 - Math.min(...places)) / grid,
-  ];
-  const [[x, w], [y, h]] = [
-    span(patches.map((patch) => patch % grid)),
-    span(patches.map((patch) => Math.floor(patch / grid))),
-  ];
+  if (Math.max(...shares) < SURELY_THERE) return null;
+  const weights = shares.map((share) => Math.max(0, share - STRAY_SHARE));
+  const total = weights.reduce((sum, weight) => sum + weight, 0);
+  // By spread rather than extremes: patches are judged one by one, and a few are always wrong.
+  const span = (placeOf: (patch: number) => number): [start: number, length: number] => {
+    const places = weights.map((_, patch) => (placeOf(patch) + 0.5) / grid);
+    const middle = dot(weights, places) / total;
+    const spread = Math.sqrt(
+      dot(
+        weights,
+        places.map((place) => (place - middle) ** 2),
+      ) / total,
+    );
+    const reach = Math.max(LEAST_REACH, 2 * spread + 0.5 / grid);
+    const start = Math.max(0, middle - reach);
+    return [start, Math.min(1, middle + reach) - start];
+  };
+  const [[x, w], [y, h]] = [span((patch) => patch % grid), span((patch) => Math.floor(patch / grid))];
   return { x: box.x + x * box.w, y: box.y + y * box.h, w: w * box.w, h: h * box.h };
 }
 
@@ -63,7 +74,7 @@ export async function readProduct(
   );
   const part = boxOfPatches(view, locate(category));
   if (part && part.w * part.h < LEAST_SHARE_OF_VIEW * view.box.w * view.box.h) {
-    view = await viewOf(picture, widen(part, CONTEXT_MARGIN), LARGEST_GRID);
+    view = await viewOf(picture, widen(part, SECOND_LOOK_MARGIN), LARGEST_GRID);
     tokens = await encoder.tokens(view);
   }
 

@@ -2,7 +2,7 @@ import type { Category, Color, GarmentType, Pattern } from '@outfit/contract';
 
 export const EMBEDDING_SIZE = 256;
 /** Stored beside each vector, so that a change of model re-indexes. */
-export const EMBEDDER_ID = 'siglip-b16/2';
+export const EMBEDDER_ID = 'siglip-b16/3';
 
 export type Lab = [lightness: number, a: number, b: number];
 

@@ -18,6 +18,8 @@ const LAYERS = 12;
 const EPSILON = 1e-6;
 const TEXT_TOKENS = 64;
 const PAD_TOKEN = 1;
+/** Registers sum up the whole picture, so they count for less when one part of it is wanted. */
+const REGISTER_FOCUS = 0.25;
 
 function encode(graph: Graph, tokens: Value, weights: Weights, tower: string): Value {
   const layout: EncoderLayout = {
@@ -178,7 +180,7 @@ export async function loadImageEncoder(store: ModelStore, threads: number): Prom
       return tokens!.data as Float32Array;
     },
     async pool(tokens, focus) {
-      const shares = new Float32Array(tokens.length / WIDTH).fill(1);
+      const shares = new Float32Array(tokens.length / WIDTH).fill(focus ? REGISTER_FOCUS : 1);
       shares.set(focus ?? []);
       const { embedding } = await head.run({
         patches: new Tensor(tokens, [1, shares.length, WIDTH]),
