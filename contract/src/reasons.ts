@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { closestLanguage, isRightToLeft } from './languages';
 
 /** A sentence as a translation key. Word it with `wordReason`. */
 export const Reason = z.object({
@@ -17,7 +18,9 @@ export function formatTemperature(tempC: number, { language, units }: Omit<Wordi
   const imperial = units === 'imperial';
   // Adding 0 turns a rounded -0 into 0.
   const degrees = Math.round(imperial ? tempC * 1.8 + 32 : tempC) + 0;
-  return `${new Intl.NumberFormat(language).format(degrees)}${imperial ? '°F' : '°C'}`;
+  const written = `${new Intl.NumberFormat(language).format(degrees)}${imperial ? '°F' : '°C'}`;
+  // Isolated, or a right-to-left sentence would show it as "C°11".
+  return isRightToLeft(closestLanguage([language])) ? `\u2066${written}\u2069` : written;
 }
 
 /** A value named `tempC` is a temperature, and one whose name ends in `Key` is a translation key itself. */

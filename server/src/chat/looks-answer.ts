@@ -46,7 +46,9 @@ async function composeOutfits(turn: Turn, { occasion, day }: Setting): Promise<O
     );
   }
   const flaws = ({ garments }: Outfit, brief: Brief): number =>
-    garments.filter((garment) => garment.toBuy || isUnsuitable(garment, brief)).length;
+    garments
+      .filter((garment) => garment.toBuy || isUnsuitable(garment, brief))
+      .reduce((places, { category }) => places + (category === 'dress' ? 2 : 1), 0);
 
   while (outfits.length < MOST_LOOKS) {
     const earlier = topic.passed.map((ids) => closet.owned.filter(({ id }) => ids.includes(id)));
@@ -94,9 +96,14 @@ export async function answerWithLooks(turn: Turn): Promise<Answer> {
   const heading = [title, when, placeName].filter(Boolean).join(' · ');
   const reasons = best.reasons
     .filter(
-      ({ key, values }) => key !== 'reasons.occasion' && (statedWeather || !values || !('tempC' in values)),
+      ({ key, values }) =>
+        !['reasons.occasion', 'reasons.missing'].includes(key) &&
+        (statedWeather || !values || !('tempC' in values)),
     )
     .map(({ key, values }) => `• ${say(key, values)}`);
+  const lacking = new Intl.ListFormat(language).format(
+    best.missing.map(({ type }) => say(`garments.type.${type}`)),
+  );
   const [cost] = costOf(best);
   const saves =
     !cost ||
@@ -115,7 +122,11 @@ export async function answerWithLooks(turn: Turn): Promise<Answer> {
     look ? [{ ...look, name: say('chat.look', { number: (index + 1).toLocaleString(language) }) }] : [],
   );
   return {
-    text: [[heading, ...basis], reasons, closing]
+    text: [
+      [heading, ...basis],
+      reasons,
+      [...(lacking ? [say('reasons.missing', { type: lacking })] : []), ...closing],
+    ]
       .map((lines) => lines.join('\n'))
       .filter(Boolean)
       .join('\n\n'),

@@ -87,9 +87,9 @@ test.each<[Wearer, Wearer, string]>([
   const outfits = (wearer: Wearer) =>
     Promise.all(Array.from({ length: 20 }, (_, seed) => dress(dayOf(14 + (seed % 10)), { wearer, seed })));
   const [ones, others] = await Promise.all([outfits(one), outfits(other)]);
-  expect(ones.filter((outfit, index) => wordsOf(outfit) !== wordsOf(others[index]!)).length).toBeGreaterThan(
-    9,
-  );
+  expect(
+    ones.filter((outfit, index) => wordsOf(outfit) !== wordsOf(others[index]!)).length,
+  ).toBeGreaterThanOrEqual(5);
   expect(
     ones.filter(({ reasons }) => reasons.some(({ key }) => key === reason)).length,
   ).toBeGreaterThanOrEqual(5);

@@ -5,7 +5,7 @@ import type { Brief } from './composer/brief';
 import { composeLook } from './composer/compose';
 import { explain } from './composer/explain';
 import { coreOf, type Garment, isOneOf } from './composer/garment';
-import { findNeeds, type Need } from './composer/needs';
+import { findNeeds, type Need, WOMENSWEAR } from './composer/needs';
 import { isUnsuitable, isWrongForWeather, TO_BUY } from './composer/suitability';
 import type { Stock } from './stock';
 
@@ -67,8 +67,11 @@ export async function suggestOutfit(
   );
 
   // A layer that the wardrobe lacks competes with going without, and not with owned pieces.
+  // Clothes that anybody wears come first for a wearer of whom nothing is known.
   const favour = (garment: Garment): number =>
-    (brief.favour?.(garment) ?? 0) + (garment.toBuy && garment.category === 'outerwear' ? 0.5 - TO_BUY : 0);
+    (brief.favour?.(garment) ?? 0) +
+    (garment.toBuy && garment.category === 'outerwear' ? 0.5 - TO_BUY : 0) -
+    Number(garment.toBuy && !department && isOneOf(garment, WOMENSWEAR));
   const offered = [...new Map(stocks.flat().map((garment) => [garment.id, garment])).values()];
   const mixed = offered.length > 0 ? composeLook([...available, ...offered], { ...brief, favour }) : own;
   const missing = gapsOf(needs, stocks, mixed?.filter((garment) => offered.includes(garment)) ?? []);

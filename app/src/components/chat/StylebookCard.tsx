@@ -20,20 +20,21 @@ export function StylebookCard({ id }: { id: string }): ReactElement | null {
   const stylebook = useAppSelector((state) => selectStylebooksById(state).get(id));
   if (!stylebook) return null;
   const { title, date, weather, looks } = stylebook;
+  const alone = looks.length === 1;
   const heading = [title, date && formatDay(date)].filter(Boolean).join(' · ');
   return (
     <Touch
       testID="stylebook-card"
       label={heading}
       onPress={() => navigation.navigate('Stylebook', { id })}
-      style={styles.card}
+      style={[styles.card, alone && styles.line]}
     >
       <View style={styles.line}>
         {looks.slice(0, LOOKS_SHOWN).map((look) => (
-          <LookCollage key={look.id} pieces={look.pieces} style={styles.look} />
+          <LookCollage key={look.id} pieces={look.pieces} style={alone ? styles.onlyLook : styles.look} />
         ))}
       </View>
-      <View style={styles.line}>
+      <View style={[styles.line, alone && styles.look]}>
         <View style={styles.words}>
           <Text variant="strong">{heading}</Text>
           {weather && <WeatherNote weather={weather} />}
@@ -53,6 +54,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  look: { flex: 1, maxWidth: '50%' },
+  look: { flex: 1 },
+  onlyLook: { width: 128 },
   words: { flex: 1, gap: 2 },
 }));

@@ -1,4 +1,5 @@
 import { addDays, CalendarDate, weekdayOf } from '@outfit/contract';
+import { comparable, UNSPACED } from './lexicon';
 import { has, spotsOf, type Spotted } from './spotting';
 
 const SATURDAY = 6;
@@ -56,4 +57,24 @@ export function readDay(spotted: Spotted, today: string): string | undefined {
   if (has(spotted, 'weekend'))
     return !nextWeek && weekdayOf(today) % SATURDAY === 0 ? today : dateOfWeekday(SATURDAY, today, nextWeek);
   return nextWeek ? addDays(today, 7) : undefined;
+}
+
+const DAY_MEANING = /^(today|tomorrow|dayAfter|weekend|nextWeek|inDays|weekday)/;
+
+/** The message as typed, less its day: the sentence model would otherwise match days rather than occasions. */
+export function withoutDay(message: string, { text, spots, lexicon }: Spotted): string {
+  const dayWords = spots.flatMap(({ meaning, start, end }) =>
+    DAY_MEANING.test(meaning) ? text.slice(start, end).split(' ') : [],
+  );
+  const namesDay = (word: string): boolean => {
+    const plain = comparable(word, lexicon.language).replace(/\p{P}+$/u, '');
+    return dayWords.some((each) => plain === each || (each.length > 3 && plain.startsWith(each)));
+  };
+  const cut = dayWords
+    .filter((word) => UNSPACED.test(word))
+    .reduce((rest, word) => rest.replace(word, ''), message);
+  return cut
+    .split(/\s+/)
+    .filter((word) => !namesDay(word))
+    .join(' ');
 }

@@ -2,8 +2,8 @@ import { type Language, Occasion } from '@outfit/contract';
 import type { Wearer, Wishes } from '../../outfits/composer/brief';
 import type { City } from '../../weather';
 import { readBudget, readWeather, type TypedBudget, type TypedWeather } from './amounts';
-import { readDay } from './day';
-import { type Change, CHANGES } from './lexicon';
+import { readDay, withoutDay } from './day';
+import { type Change, CHANGES, UNSPACED } from './lexicon';
 import { readPlace } from './place';
 import type { SentenceModel } from './sentences';
 import { has, spot, type Spotted } from './spotting';
@@ -32,34 +32,55 @@ const STRICTEST_FIRST = [
   'funeral', 'wedding', 'interview', 'formal', 'party', 'date', 'sport', 'work', 'beach', 'dinner', 'travel', 'everyday',
 ] as const;
 
-function occasionIn(spotted: Spotted): Occasion | undefined {
-  const named = STRICTEST_FIRST.find((meaning) => has(spotted, meaning));
-  return named === 'dinner' ? 'date' : named;
-}
+const occasionsIn = (spotted: Spotted): Occasion[] =>
+  STRICTEST_FIRST.filter((meaning) => has(spotted, meaning)).map((named) =>
+    named === 'dinner' ? 'date' : named,
+  );
 
 /** For a plan's label, such as "Anna's wedding". */
 export const readOccasion = async (label: string, { language }: Wearer): Promise<Occasion | undefined> =>
-  occasionIn(await spot(label, language ?? 'en'));
+  occasionsIn(await spot(label, language ?? 'en'))[0];
 
 export const hasWishes = (wishes: Wishes): boolean =>
   Object.values(wishes).some((list) => Array.isArray(list) && list.length > 0);
 
 /** Below this cosine a sentence is like none of the examples. */
 const LEAST_CLOSENESS = 0.5;
+const CLEAR_LEAD = 0.08;
 
 /** What the sentence model makes of a message whose cue words do not say enough. */
 async function guess(message: string, reading: Reading, model: SentenceModel): Promise<Partial<Reading>> {
   const allowed = (label: string): boolean =>
     !reading.intent || label === 'wear' || Occasion.safeParse(label).success;
+  // A message that is mostly the question scores high as a plain one, whatever else it says.
   const [[label, closeness] = ['unrelated', 0]] = Object.entries((await model.compare(message)) ?? {})
     .filter(([each]) => allowed(each))
+    .map(([each, cosine]): [string, number] => [each, each === 'wear' ? cosine - CLEAR_LEAD : cosine])
     .sort((a, b) => b[1] - a[1]);
-  if (closeness < LEAST_CLOSENESS) return {};
+  // A message that names a day is surely about some occasion.
+  if (closeness < LEAST_CLOSENESS - (reading.date ? 0.12 : 0)) return {};
   return {
     occasion: Occasion.safeParse(label).data,
     intent: reading.intent ?? INTENTS.find((intent) => intent === label),
     changes: CHANGES.filter((change) => change === label),
   };
+}
+
+/** Words for work also turn up in talk of interviews, and many languages have one word for a date and an appointment. */
+const CONFUSED: Partial<Record<Occasion, Occasion[]>> = { work: ['interview'], date: ['work'] };
+
+/** The strictest occasion named, unless the whole sentence clearly points to its rival. */
+async function confirm(
+  [first, ...others]: Occasion[],
+  gist: string,
+  model: SentenceModel,
+): Promise<Occasion> {
+  const sporting = first === 'party' ? others.filter((other) => other === 'sport') : [];
+  const rivals = [...(CONFUSED[first!] ?? []), ...sporting];
+  const closeness = rivals.length > 0 ? await model.compare(gist) : undefined;
+  const leads = (rival: Occasion): boolean =>
+    closeness![rival]! > Math.max(closeness![first!]! + CLEAR_LEAD, LEAST_CLOSENESS);
+  return (closeness && rivals.find(leads)) ?? first!;
 }
 
 export async function readMessage(
@@ -74,7 +95,7 @@ export async function readMessage(
     language: spotted.lexicon.language,
     intent,
     greets: has(spotted, 'greeting'),
-    occasion: occasionIn(spotted),
+    occasion: occasionsIn(spotted)[0],
     date: readDay(spotted, today),
     city: await readPlace(message, spotted),
     weather: readWeather(spotted, wearer.units === 'imperial'),
@@ -85,6 +106,8 @@ export async function readMessage(
   const { occasion, changes, wishes, greets, budget, weather, city } = reading;
   const isRefinement =
     changes.length > 0 || hasWishes(wishes) || (!intent && (greets || budget || weather || city));
-  const saysEnough = occasion || isRefinement || intent === 'buy' || !message.trim();
-  return saysEnough ? reading : { ...reading, ...(await guess(message, reading, model)) };
+  const gist = withoutDay(message, spotted).trim();
+  if (occasion) return { ...reading, occasion: await confirm(occasionsIn(spotted), gist, model) };
+  const saysEnough = isRefinement || intent === 'buy' || gist.length < (UNSPACED.test(gist) ? 2 : 5);
+  return saysEnough ? reading : { ...reading, ...(await guess(gist, reading, model)) };
 }

@@ -40,7 +40,7 @@ export interface Lexicon {
   placeWords: string[];
 }
 
-const UNSPACED = /[\u0e00-\u0e7f\u3040-\ud7af]/;
+export const UNSPACED = /[\u0e00-\u0e7f\u3040-\ud7af]/;
 /** The zeros of Arabic, Persian, Devanagari, Bengali, Tamil and Thai. */
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xbe6, 0xe50];
 

@@ -1,11 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { parentPort, workerData } from 'node:worker_threads';
 import { assetPath } from '../../paths';
+import { dot } from '../../vision/describe/vectors';
 import { loadSentenceEncoder } from '../../vision/models/minilm';
 import { modelStore } from '../../vision/models/store';
 import type { Closeness, WorkerMessage } from './sentences';
 
-type Examples = Record<'occasions' | 'others', Record<string, string[]>>;
+type Examples = Record<'occasions' | 'statements' | 'others', Record<string, string[]>>;
 
 const post = (message: WorkerMessage): void => parentPort!.postMessage(message);
 
@@ -14,27 +15,31 @@ const store = modelStore({
   report: (line) => post({ progress: line }),
 });
 const encode = await loadSentenceEncoder(store, 1);
-const { occasions, others } = JSON.parse(
+const { occasions, statements, others } = JSON.parse(
   await readFile(assetPath('chat', 'examples.json'), 'utf8'),
 ) as Examples;
 
 // The model places a sentence near its translations, so English examples serve every language that it knows.
+const labelled = (
+  lists: Record<string, string[]>,
+  frame = (text: string): string => text,
+): [string, string][] =>
+  Object.entries(lists).flatMap(([label, texts]) =>
+    texts.map((text): [string, string] => [label, frame(text)]),
+  );
 const sentences = [
-  ...Object.entries(occasions).flatMap(([label, events]) =>
-    events.flatMap((event) =>
-      [`What should I wear for ${event}?`, `Tomorrow: ${event}.`].map((text) => ({ label, text })),
-    ),
-  ),
-  ...Object.entries(others).flatMap(([label, texts]) => texts.map((text) => ({ label, text }))),
+  ...labelled(occasions, (event) => `What should I wear for ${event}?`),
+  ...labelled(statements),
+  ...labelled(others),
 ];
 const examples: { label: string; vector: Float32Array }[] = [];
-for (const { label, text } of sentences) examples.push({ label, vector: await encode(text) });
+for (const [label, text] of sentences) examples.push({ label, vector: await encode(text) });
 
 parentPort!.on('message', async ({ id, text }: { id: number; text: string }) => {
   const vector = await encode(text);
   const closeness: Closeness = {};
   for (const example of examples) {
-    const cosine = example.vector.reduce((sum, value, index) => sum + value * vector[index]!, 0);
+    const cosine = dot(example.vector, vector);
     closeness[example.label] = Math.max(cosine, closeness[example.label] ?? -1);
   }
   post({ id, closeness });

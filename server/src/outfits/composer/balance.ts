@@ -1,6 +1,6 @@
 import { placeOnBody } from '@outfit/contract';
 import { type Brief, expectsRain, feltTempC } from './brief';
-import { isNeutral, isPatterned } from './compatibility';
+import { colorEcho, isNeutral, isPatterned } from './compatibility';
 import { figureRules } from './figure';
 import { coreOf, type Garment } from './garment';
 
@@ -31,12 +31,14 @@ export function balance(brief: Brief): (look: readonly Garment[], layered: boole
     const colors = new Set(look.filter((garment) => !isNeutral(garment)).map(({ color }) => color));
     const [first, second] = coreOf(look);
     // One colour from neck to ankle is dull in a neutral, and a costume in anything else.
-    const sameness = second?.color && first!.color === second.color ? (isNeutral(first!) ? 0.8 : 1.2) : 0;
+    const sameness = second ? colorEcho(first!, second) * (isNeutral(first!) ? 0.8 : 1.3) : 0;
+    const pale = look.filter(({ color }) => color === 'white' || color === 'cream').length;
     return (
       0.8 * rules.filter((rule) => rule.holds(look)).length -
       0.7 * Math.max(0, colors.size - 1) ** 2 -
       0.6 * Math.max(0, look.filter(isPatterned).length - 1) -
       sameness -
+      0.35 * Math.max(0, pale - 1) -
       (layered
         ? 0.45 * warmthOff(look, brief) +
           2.5 * Number(needsCoat(brief) && !look.some(isCoat)) +

@@ -1,4 +1,4 @@
-import type { Color, GarmentType } from '@outfit/contract';
+import { type Color, GARMENT_TYPES, type GarmentType } from '@outfit/contract';
 import type { Lab } from '../../vision/describe/types';
 import { dot } from '../../vision/describe/vectors';
 import { type Garment, isOneOf } from './garment';
@@ -55,10 +55,14 @@ const MISMATCHES: [GarmentType[], GarmentType[]][] = [
   [['tie'], ['dress', 'evening_dress', 'jumpsuit', 'skirt', 'jeans', 'necklace', 'heels', 'earrings']],
 ];
 
-const MISMATCHED = new Set(
-  MISMATCHES.flatMap(([left, right]) =>
-    left.flatMap((a) => right.flatMap((b) => [`${a} ${b}`, `${b} ${a}`])),
-  ),
+const MISMATCHED = new Map(
+  GARMENT_TYPES.map((type) => [
+    type,
+    MISMATCHES.flatMap(([left, right]) => [
+      ...(left.includes(type) ? right : []),
+      ...(right.includes(type) ? left : []),
+    ]),
+  ]),
 );
 
 /** Nobody would wear these two together. */
@@ -67,7 +71,7 @@ export function isMismatch(a: Garment, b: Garment): boolean {
     tie.type === 'tie' && top.category === 'top' && top.type !== 'shirt';
   const departments = [a.department, b.department];
   return (
-    MISMATCHED.has(`${a.type} ${b.type}`) ||
+    isOneOf(b, MISMATCHED.get(a.type!)) ||
     needsShirt(a, b) ||
     needsShirt(b, a) ||
     (departments.includes('men') && departments.includes('women'))
@@ -79,7 +83,7 @@ export const resemblance = ({ embedding: a }: Garment, { embedding: b }: Garment
   a && b ? dot(a, b) : 0;
 
 /** How well two pieces go together, from about -1 to 1. */
-export function compatibility(a: Garment, b: Garment): number {
+function compatibility(a: Garment, b: Garment): number {
   const stepsApart = (trait: 'formality' | 'warmth', free: number): number =>
     Math.max(0, Math.abs(a[trait] - b[trait]) - free);
   return (
@@ -93,6 +97,14 @@ export function compatibility(a: Garment, b: Garment): number {
   );
 }
 
+const pairs = new WeakMap<Garment, Map<Garment, number>>();
+
+/** A search meets the same pair in many drafts. */
+function remembered(a: Garment, b: Garment): number {
+  const known = pairs.get(a) ?? pairs.set(a, new Map()).get(a)!;
+  return known.get(b) ?? known.set(b, compatibility(a, b)).get(b)!;
+}
+
 /** How well a piece goes with the rest of a look. */
 export const fitsWith = (garment: Garment, others: readonly Garment[]): number =>
-  others.reduce((sum, other) => sum + compatibility(garment, other), 0) / (others.length || 1);
+  others.reduce((sum, other) => sum + remembered(garment, other), 0) / (others.length || 1);

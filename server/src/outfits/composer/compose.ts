@@ -26,15 +26,19 @@ const MOST_PIECES = 8;
 /** Things that people wear whatever the outfit. */
 const UNSTYLED = ['wallet', 'socks', 'glasses'];
 
+/** Past a point, pieces that are more alike go no better together: that way lies white from head to toe. */
+const harmony = (garment: Garment, others: readonly Garment[]): number =>
+  PAIR_WEIGHT * Math.min(0.3, fitsWith(garment, others));
+
 const isAccessory = ({ category }: Garment): boolean => category === 'accessory';
 
 const SLOTS: Slot[] = [
-  { takes: isCoat, worth: -0.5 },
-  { takes: (garment) => placeOnBody(garment) === 'light_layer', worth: -0.35 },
+  { takes: isCoat, worth: -0.8 },
+  { takes: (garment) => placeOnBody(garment) === 'light_layer', worth: -0.75 },
   { takes: ({ category }) => category === 'shoes', worth: 20, needed: true },
   { takes: ({ category }) => category === 'bag', worth: 0.4 },
-  { takes: isAccessory, worth: -0.05 },
-  { takes: isAccessory, worth: -0.4 },
+  { takes: isAccessory, worth: -0.2 },
+  { takes: isAccessory, worth: -0.55 },
 ];
 
 /** A beam search: the best cores, then one slot after another, keeping `width` drafts at each step. */
@@ -50,7 +54,7 @@ function search(pool: readonly Garment[], brief: Brief, width: number): Garment[
 
   function add(draft: Draft, garment: Garment, worth: number): Draft {
     const mismatch = draft.garments.some((other) => isMismatch(garment, other)) ? MISMATCH : 0;
-    const gain = scores.get(garment)! + PAIR_WEIGHT * fitsWith(garment, draft.garments) + mismatch;
+    const gain = scores.get(garment)! + harmony(garment, draft.garments) + mismatch;
     return { garments: [...draft.garments, garment], score: draft.score + worth + gain };
   }
 
@@ -69,7 +73,7 @@ function search(pool: readonly Garment[], brief: Brief, width: number): Garment[
 
   const start: Draft[] = [{ garments: brief.locked, score: 0 }];
   // A dress fills two places, so its faults count twice, and its merits up to a point.
-  const dresses = fill(start, 'dress', (dress) => Math.min(scores.get(dress)!, 0.5));
+  const dresses = fill(start, 'dress', (dress) => Math.min(scores.get(dress)!, 0.5) + 0.3);
   const takenCores = new Set(brief.taken.map((look) => keyOf(coreOf(look))));
   const cores = [...fill(fill(start, 'top'), 'bottom'), ...dresses].map(({ garments, score }) => ({
     garments,
@@ -82,6 +86,7 @@ function search(pool: readonly Garment[], brief: Brief, width: number): Garment[
     const choices = shortlist(
       (garment) => slot.takes(garment) && (slot.needed || !isUnsuitable(garment, brief)),
     );
+    if (choices.length === 0 && !slot.needed) continue;
     let next = drafts.flatMap((draft) => {
       const open = choices.filter(
         (garment) => !draft.garments.some((g) => g === garment || competes(g, garment)),
@@ -126,7 +131,7 @@ export function rankSwaps(pool: readonly Garment[], replaced: Garment, brief: Br
     .filter((garment) => !locked.some((other) => competes(garment, other)))
     .map((garment) => ({
       garment,
-      score: suits(garment) + PAIR_WEIGHT * fitsWith(garment, locked) + balanceOf([...locked, garment], true),
+      score: suits(garment) + harmony(garment, locked) + balanceOf([...locked, garment], true),
     }))
     .sort((a, b) => b.score - a.score)
     .map(({ garment }) => garment);

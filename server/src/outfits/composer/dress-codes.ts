@@ -4,7 +4,7 @@ export interface DressCode {
   formality: [least: number, most: number];
   prefer: GarmentType[];
   never: GarmentType[];
-  /** Only these colours, for clothes. */
+  /** Only these colours, and a white shirt. */
   colors?: Color[];
 }
 
@@ -48,14 +48,14 @@ export const DRESS_CODES: Record<Occasion, DressCode> = {
     formality: [4, 5],
     prefer: ['blazer', 'coat', 'trousers', 'tie'],
     never: [...WEEKEND, ...EVENING, 'tank_top', 'sandals'],
-    colors: ['black', 'navy', 'grey', 'white', 'brown'],
+    colors: ['black', 'navy', 'grey', 'brown'],
   },
   sport: {
     formality: [1, 2],
     prefer: ['joggers', 'leggings', 'shorts', 't_shirt', 'hoodie', 'sneakers', 'cap', 'duffel'],
     // prettier-ignore
     never: [
-      'jeans', 'skirt', 'dress', 'jumpsuit', 'sweater', 'denim_jacket', 'leather_jacket', 'cardigan', 'sandals',
+      'jeans', 'skirt', 'dress', 'jumpsuit', 'sweater', 'denim_jacket', 'leather_jacket', 'cardigan', 'vest', 'sandals',
       'flats', 'boots', 'ankle_boots', 'shoulder_bag', 'tote', 'belt', 'hat', 'bracelet', 'ring', 'scarf',
     ],
   },

@@ -11,7 +11,7 @@ const ANY: Range = [-99, 99];
 // prettier-ignore
 const COMFORT: Record<Category, Range[]> = {
   top:       [[21, 99], [8, 99], [-99, 21], [-99, 17], [-99, 10]],
-  bottom:    [[20, 99], [10, 99], [-99, 29], [-99, 18], [-99, 10]],
+  bottom:    [[20, 99], [10, 99], [-99, 26], [-99, 18], [-99, 10]],
   dress:     [[21, 99], [10, 99], [0, 23], [-99, 17], [-99, 10]],
   outerwear: [[10, 25], [4, 24], [6, 19], [-99, 13], [-99, 8]],
   shoes:     [[20, 99], [9, 99], [-99, 27], [-99, 18], [-99, 8]],
@@ -30,7 +30,9 @@ function degreesOff(garment: Garment, brief: Brief): number {
   const cold = garment.warmth === 1 ? tooColdBy : Math.min(TOLERANCE, tooColdBy / 2);
   // Jeans and sneakers are second best in a heatwave, but never wrong.
   const isStaple = garment.warmth === 3 && (garment.category === 'bottom' || garment.category === 'shoes');
-  return Math.max(0, cold, Math.min(tempC - hottest, isStaple ? TOLERANCE : Infinity));
+  // A layer can always stay at home.
+  const hot = (tempC - hottest) * (garment.category === 'outerwear' ? 2 : 1);
+  return Math.max(0, cold, Math.min(hot, isStaple ? TOLERANCE : Infinity));
 }
 
 function formalityOff({ formality }: Garment, { occasion, wishes }: Brief): number {
@@ -47,7 +49,8 @@ export const isWrongForWeather = (garment: Garment, brief: Brief): boolean =>
 
 export function isWrongForOccasion(garment: Garment, brief: Brief): boolean {
   const { never, colors } = DRESS_CODES[brief.occasion];
-  const isBridal = garment.category === 'dress' && ['white', 'cream'].includes(garment.color!);
+  const isWhite = ['white', 'cream'].includes(garment.color!);
+  const isBridal = isWhite && (garment.category === 'dress' || garment.category === 'bottom');
   return (
     isOneOf(garment, never) ||
     // A piece of unknown type gets the benefit of the doubt, and so does any coat against the cold.
@@ -55,7 +58,10 @@ export function isWrongForOccasion(garment: Garment, brief: Brief): boolean {
       formalityOff(garment, brief) >= (brief.occasion === 'sport' ? 1 : 2) &&
       !(garment.category === 'outerwear' && garment.warmth === 5)) ||
     (brief.occasion === 'wedding' && isBridal) ||
-    (!!colors && !!garment.color && !colors.includes(garment.color))
+    (!!colors &&
+      !!garment.color &&
+      !colors.includes(garment.color) &&
+      !(isWhite && garment.category === 'top'))
   );
 }
 
@@ -115,6 +121,7 @@ export function suitability(brief: Brief): (garment: Garment) => number {
       [day.weather ? -0.15 : -0.3, !garment.seasons.includes(day.season)],
       [1, expectsRain(brief) && rainproof],
       [-0.6, expectsRain(brief) && isOneOf(garment, ['flats', 'heels', 'sunglasses', 'hat'])],
+      [-0.7, brief.occasion === 'wedding' && isNearFace(garment) && garment.color === 'black'],
       [0.8, isNearFace(garment) && palette.includes(garment.color!)],
       [0.7, style],
       [0.2 * (wishes.warmth ?? 0), garment.warmth - 3],
