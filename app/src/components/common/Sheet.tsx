@@ -108,7 +108,7 @@ export function Sheet({ title, onClose, height, scroll = true, footer, children 
 
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
-  scrim: { backgroundColor: colors.scrim },
+  scrim: { backgroundColor: colors.scrim, outlineWidth: 0, outlineStyle: 'solid' },
   stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   stageWide: { justifyContent: 'center', alignItems: 'center' },
   sheet: {

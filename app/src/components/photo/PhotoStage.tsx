@@ -73,7 +73,7 @@ const useStyles = themedStyles((colors) => ({
     pointerEvents: 'none',
   },
   fill: { flex: 1 },
-  // For browsers. The detector's own setting is undone whenever one of its gestures is switched off.
+  // For browsers. The detector reads its own setting only once.
   holdsTouches: { touchAction: 'none' } as object,
   letsScroll: { touchAction: 'pan-y' } as object,
 }));

@@ -29,30 +29,37 @@ export interface StageGesture {
   justMoved(): boolean;
 }
 
+type Follow = (finger: Point, factor?: number) => void;
+
+interface Touches {
+  start: Point;
+  betweenFingers: Point;
+  movedAt: number;
+  drag?: DragSession;
+  pinch?: Follow;
+}
+
 const CLICK_AFTER_DRAG_MS = 200;
 
 function createStageGesture(current: () => Stage): StageGesture {
-  let movedAt = 0;
-  let start: Point;
-  let betweenFingers: Point = { x: 0, y: 0 };
-  let session: DragSession | undefined;
-  let pinched: ((finger: Point, factor: number) => void) | undefined;
+  // One object, since the worklets plugin copies plain variables into gesture callbacks.
+  const touches: Touches = { start: { x: 0, y: 0 }, betweenFingers: { x: 0, y: 0 }, movedAt: 0 };
 
-  function hold(at: Point): (finger: Point, factor?: number) => void {
+  function hold(at: Point): Follow {
     const { stage, aspect, zoom, photo, setZoom } = current().viewport;
     const held = placeIn(photo, at);
     return (finger, factor = 1) => setZoom(zoomHolding(stage, aspect, zoom.scale * factor, held, finger));
   }
 
   function endDrag(completed: boolean): void {
-    session?.end?.(completed);
-    session = undefined;
-    movedAt = Date.now();
+    touches.drag?.end?.(completed);
+    touches.drag = undefined;
+    touches.movedAt = Date.now();
   }
 
   // A pinch's own focal point is measured from the view on phones, but from the page in browsers.
   function trackFingers({ allTouches: [a, b] }: GestureTouchEvent): void {
-    if (a && b) betweenFingers = { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
+    if (a && b) touches.betweenFingers = { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
   }
 
   const pinch = (): PinchGesture =>
@@ -62,9 +69,9 @@ function createStageGesture(current: () => Stage): StageGesture {
       .onTouchesMove(trackFingers)
       .onStart(() => {
         endDrag(false);
-        pinched = hold(betweenFingers);
+        touches.pinch = hold(touches.betweenFingers);
       })
-      .onUpdate(({ scale }) => pinched?.(betweenFingers, scale))
+      .onUpdate(({ scale }) => touches.pinch?.(touches.betweenFingers, scale))
       .onEnd(() => endDrag(false));
 
   const drag = (): PanGesture =>
@@ -72,17 +79,21 @@ function createStageGesture(current: () => Stage): StageGesture {
       .runOnJS(true)
       .maxPointers(1)
       .minDistance(6)
-      .onBegin(({ x, y }) => void (start = { x, y }))
-      .onStart(() => void (session = current().onDrag?.(start) ?? { move: hold(start) }))
-      .onUpdate(({ x, y }) => session?.move({ x, y }))
+      .onBegin(({ x, y }) => {
+        touches.start = { x, y };
+      })
+      .onStart(() => {
+        touches.drag = current().onDrag?.(touches.start) ?? { move: hold(touches.start) };
+      })
+      .onUpdate(({ x, y }) => touches.drag?.move({ x, y }))
       .onEnd(({ x, y }, completed) => {
-        if (completed) session?.move({ x, y });
+        if (completed) touches.drag?.move({ x, y });
         endDrag(completed);
       });
 
   return {
     gesture: (dragEnabled) => Gesture.Simultaneous(pinch(), drag().enabled(dragEnabled)),
-    justMoved: () => Date.now() - movedAt < CLICK_AFTER_DRAG_MS,
+    justMoved: () => Date.now() - touches.movedAt < CLICK_AFTER_DRAG_MS,
   };
 }
 

@@ -63,6 +63,6 @@ export function NoClothing({ onDraw }: { onDraw(): void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  outcome: { gap: space.edge, paddingVertical: space.sm },
+  outcome: { flexGrow: 1, justifyContent: 'center', gap: space.edge, paddingVertical: space.sm },
   words: { gap: space.xs },
 });
