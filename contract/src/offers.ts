@@ -49,8 +49,10 @@ export const refineOffers = route({
 
 type Priced = Pick<Offer, 'price' | 'currency'>;
 
+const StoreUrl = z.url({ protocol: /^https$/ });
+
 export const isShowable = (offer: Pick<Offer, 'price' | 'url'>): boolean =>
-  Number(offer.price) > 0 && z.url({ protocol: /^https$/ }).safeParse(offer.url).success;
+  Number(offer.price) > 0 && StoreUrl.safeParse(offer.url).success;
 
 /** Exact matches first; within each match type the user's currency, then each other currency, cheapest first. */
 export function arrangeOffers<T extends Offer>(offers: readonly T[], userCurrency?: string | null): T[] {

@@ -1,3 +1,4 @@
+export { settleLayers } from './layers';
 export { matchItem, type Match } from './matching';
 export { refineItem } from './refine';
 export { searchProducts, type FoundProduct } from './search';

@@ -3,7 +3,7 @@ import type { Db } from '../db';
 import { listingsOf } from '../shops/comparison';
 import type { Appearance } from '../vision/describe/types';
 import { couldBeExact, standsOut } from './exact';
-import { rank, type Ranked } from './ranking';
+import { rank, typeAgreement, type Ranked } from './ranking';
 import { nearestProducts, type ProductFilter } from './search';
 
 export interface Item {
@@ -19,6 +19,7 @@ export interface Match {
 }
 
 const CANDIDATES = 100;
+const LEAST_TYPE_AGREEMENT = 0.4;
 /** More than are shown, so that others step in as products sell out. */
 const KEPT = 36;
 
@@ -41,10 +42,12 @@ export async function rankProducts(
   { category, appearance }: Item,
   filter: Omit<ProductFilter, 'category'>,
 ): Promise<Ranked[]> {
-  return rank(
-    appearance,
-    await nearestProducts(db, appearance.embedding, { ...filter, category }, CANDIDATES),
+  const nearest = await nearestProducts(db, appearance.embedding, { ...filter, category }, CANDIDATES);
+  // A scarf is no alternative to sunglasses.
+  const sameKind = nearest.filter(
+    (product) => typeAgreement(appearance, product.appearance.type) >= LEAST_TYPE_AGREEMENT,
   );
+  return rank(appearance, category === 'accessory' && sameKind.length > 0 ? sameKind : nearest);
 }
 
 export const asAlternatives = (ranked: Ranked[]): Match[] =>

@@ -6,7 +6,7 @@ import { productRow, type ProductRow } from '../../test/support/products';
 import { products, shops } from '../shops/tables';
 import { labOfColor } from '../vision/describe/color';
 import { EMBEDDING_SIZE } from '../vision/describe/types';
-import { matchItem, offersFor, refineItem, searchProducts } from '.';
+import { matchItem, offersFor, refineItem, searchProducts, settleLayers } from '.';
 import type { Item } from './matching';
 import type { Preferences } from './selection';
 
@@ -52,9 +52,9 @@ const refined = (refinement: Refinement) =>
 
 describe('offers', () => {
   it('are the twelve closest, with the cheapest good one in each currency among them', async () => {
-    for (let n = 0; n < 20; n++) await stock(`near-${n}`, 0.6 - n / 200, { price: `${60 + n}.00` });
-    await stock('bargain', 0.45, { price: '9.00' });
-    await stock('dollars', 0.45, { price: '99.00', currency: 'USD' });
+    for (let n = 0; n < 20; n++) await stock(`near-${n}`, 0.5 - n / 200, { price: `${60 + n}.00` });
+    await stock('bargain', 0.35, { price: '9.00' });
+    await stock('dollars', 0.35, { price: '99.00', currency: 'USD' });
     await stock('cheap but unlike', 0, { price: '1.00', appearance: green });
     expect(names(await shown({ currency: 'USD' }))).toEqual([
       'dollars',
@@ -64,9 +64,9 @@ describe('offers', () => {
   });
 
   it('rank the right type and colour above a closer outline', async () => {
-    await stock('right', 0.55);
-    await stock('shorts', 0.6, { appearance: { ...skirt, type: 'shorts' } });
-    await stock('green', 0.6, { appearance: green });
+    await stock('right', 0.4);
+    await stock('shorts', 0.5, { appearance: { ...skirt, type: 'shorts' } });
+    await stock('green', 0.5, { appearance: green });
     expect((await shown()).sort((a, b) => b.similarity - a.similarity)[0]!.productId).toBe('right');
   });
 
@@ -123,6 +123,27 @@ describe('an exact match', () => {
     await stock('like', 0.5);
     expect(await exact()).toEqual([]);
   });
+});
+
+it('offers only its own kind of accessory', async () => {
+  const scarf: Item = { category: 'accessory', appearance: { ...item.appearance, type: 'scarf' } };
+  await stock('scarf', 0.3, { category: 'accessory', appearance: { ...skirt, type: 'scarf' } });
+  await stock('belt', 0.5, { category: 'accessory', appearance: { ...skirt, type: 'belt' } });
+  expect(names((await offersFor(db, [await matchItem(db, scarf)]))[0]!)).toEqual(['scarf']);
+});
+
+it('renames a top that is plainly a jacket on sale, unless it is worn under one', async () => {
+  const top = { category: 'top', person: 0, appearance: { ...item.appearance, type: 'sweatshirt' } } as const;
+  await stock('sweater', 0.5, { category: 'top' });
+  await stock('jacket', 0.8, { category: 'outerwear', appearance: { ...skirt, type: 'jacket' } });
+  expect(await settleLayers(db, [top])).toMatchObject([
+    { category: 'outerwear', appearance: { type: 'jacket' } },
+  ]);
+  expect(
+    await settleLayers<Item & { person: number }>(db, [top, { ...top, category: 'outerwear' }]),
+  ).toMatchObject([{ category: 'top' }, {}]);
+  await stock('closer sweater', 0.8, { category: 'top' });
+  expect(await settleLayers(db, [top])).toEqual([top]);
 });
 
 describe('refining', () => {

@@ -8,9 +8,12 @@ export interface Ranked extends Neighbour {
   similarity: number;
 }
 
-const WEIGHTS = { look: 0.55, type: 0.15, color: 0.3 };
-/** The colour difference at which colour stops counting in a product's favour. */
-const OTHER_COLOR = 40;
+const WEIGHTS = { look: 2 / 3, type: 2 / 15, color: 1 / 5 };
+/** Each colour difference of this size cuts a product's credit for colour to about a third. */
+const COLOR_FALLOFF = 20;
+/** Garments that are merely alike seldom pass this cosine, so beyond it looks outweigh type and colour, which are easily misread. */
+const TELLING_COSINE = 0.5;
+const COSINE_THAT_SETTLES_TYPE = 0.7;
 
 /** Types that shops and shoppers name loosely, so that one half-answers a search for another. */
 const KIN: GarmentType[][] = [
@@ -38,16 +41,24 @@ export function typeAgreement(item: Pick<Appearance, 'type' | 'typeOdds'>, type:
   return Math.min(1, fit(type) / fit(item.type));
 }
 
+/** The part of similarity that does not depend on what the item is called. */
+export function likeness(item: Appearance, { cosine, appearance }: Neighbour): number {
+  const look = cosine / 2 + Math.max(0, cosine - TELLING_COSINE);
+  return (
+    WEIGHTS.look * look + WEIGHTS.color * Math.exp(-colorDistance(item.lab, appearance.lab) / COLOR_FALLOFF)
+  );
+}
+
 /** Best first. */
 export function rank(item: Appearance, neighbours: Neighbour[]): Ranked[] {
   return neighbours
     .map((neighbour) => {
-      const { type, lab } = neighbour.appearance;
-      const similarity =
-        WEIGHTS.look * neighbour.cosine +
-        WEIGHTS.type * typeAgreement(item, type) +
-        WEIGHTS.color * Math.max(0, 1 - colorDistance(item.lab, lab) / OTHER_COLOR);
-      return { ...neighbour, similarity: Number(similarity.toFixed(4)) };
+      const byLooks = (neighbour.cosine - TELLING_COSINE) / (COSINE_THAT_SETTLES_TYPE - TELLING_COSINE);
+      const type = Math.max(typeAgreement(item, neighbour.appearance.type), Math.min(1, byLooks));
+      return {
+        ...neighbour,
+        similarity: Number((likeness(item, neighbour) + WEIGHTS.type * type).toFixed(4)),
+      };
     })
     .sort((a, b) => b.similarity - a.similarity);
 }

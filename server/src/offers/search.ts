@@ -107,7 +107,7 @@ export async function searchProducts(
           )
         : conditionsOf(filter),
     )
-    .orderBy(desc(products.createdAt))
+    .orderBy(desc(products.createdAt), products.id)
     .limit(limit);
   return rows
     .map((row): FoundProduct => ({

@@ -12,9 +12,11 @@ export interface Preferences {
 
 const OFFERS_SHOWN = 12;
 /** Below this a product no longer looks like the item. */
-export const LEAST_SIMILARITY = 0.3;
+const LEAST_SIMILARITY = 0.25;
 /** Beside a very close alternative, much looser ones would be padding. */
-const MOST_BEHIND_BEST = 0.2;
+const MOST_BEHIND_BEST = 0.13;
+/** About that of a garment of the same type and colour. */
+const ALWAYS_GOOD = 0.38;
 
 /** Each list's matches that are in stock now, at today's prices and in the same order. */
 export async function liveOffers(db: Db, lists: Match[][], department?: Department): Promise<Offer[][]> {
@@ -44,7 +46,7 @@ export function goodOffers(offers: Offer[]): Offer[] {
   const closest = Math.max(
     ...offers.filter((offer) => offer.matchType === 'alternative').map((offer) => offer.similarity),
   );
-  const least = Math.max(LEAST_SIMILARITY, closest - MOST_BEHIND_BEST);
+  const least = Math.max(LEAST_SIMILARITY, Math.min(ALWAYS_GOOD, closest - MOST_BEHIND_BEST));
   return offers.filter((offer) => offer.matchType === 'exact' || offer.sample || offer.similarity >= least);
 }
 
