@@ -42,7 +42,7 @@ async function composeOutfits(turn: Turn, { occasion, day }: Setting): Promise<O
     const isCore = category === 'top' || category === 'dress' || category === 'bottom';
     return (
       -repeats * (isCore ? 0.9 : 0.3) -
-      Math.min(8, 4 * topic.thrift) * share * (category === 'outerwear' ? 0.25 : 1)
+      Math.min(16, 10 * topic.thrift) * share * (category === 'outerwear' ? 0.25 : 1)
     );
   }
   const flaws = ({ garments }: Outfit, brief: Brief): number =>

@@ -21,7 +21,8 @@ function warmthOff(look: readonly Garment[], brief: Brief): number {
   const worn = look
     .filter(({ category }) => category === 'top' || category === 'dress' || category === 'outerwear')
     .reduce((sum, { warmth }) => sum + warmth, 0);
-  return Math.max(0, Math.abs(worn - wanted) - 0.6);
+  // A layer too few is worse than one too many, which can come off.
+  return Math.max(0, Math.abs(worn - wanted) - 0.6) * (worn < wanted ? 2 : 1);
 }
 
 /** Scores what only a whole look has. Warmth counts once the layers are on. */

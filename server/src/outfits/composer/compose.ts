@@ -72,8 +72,15 @@ function search(pool: readonly Garment[], brief: Brief, width: number): Garment[
   }
 
   const start: Draft[] = [{ garments: brief.locked, score: 0 }];
+  // Tops and bottoms combine in so many ways that their best pair would otherwise win every day.
+  const isDressDue =
+    brief.taken.length >= 2 &&
+    !brief.taken
+      .slice(-2)
+      .flat()
+      .some(({ category }) => category === 'dress');
   // A dress fills two places, so its faults count twice, and its merits up to a point.
-  const dresses = fill(start, 'dress', (dress) => Math.min(scores.get(dress)!, 0.5) + 0.3);
+  const dresses = fill(start, 'dress', (dress) => Math.min(scores.get(dress)!, 0.5) + (isDressDue ? 1 : 0.3));
   const takenCores = new Set(brief.taken.map((look) => keyOf(coreOf(look))));
   const cores = [...fill(fill(start, 'top'), 'bottom'), ...dresses].map(({ garments, score }) => ({
     garments,
