@@ -14,9 +14,9 @@ const ACCENT = '#F4C753';
 type Permissions = Record<'camera' | 'photos' | 'location' | 'network', string>;
 
 function permissionReasons(language: string): Permissions {
-  const path = join(__dirname, '../contract/locales', language, 'scan.json');
+  const path = join(__dirname, '../contract/locales', `${language}.json`);
   if (!existsSync(path)) return permissionReasons('en');
-  return (JSON.parse(readFileSync(path, 'utf8')) as { permission: Permissions }).permission;
+  return (JSON.parse(readFileSync(path, 'utf8')) as { scan: { permission: Permissions } }).scan.permission;
 }
 
 function permissionPrompts(language: string): Record<string, string> {

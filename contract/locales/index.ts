@@ -1,5 +1,5 @@
 import type { Language } from '../src/languages';
-import english from './en';
+import english from './en.json';
 
 export { english };
 
@@ -9,7 +9,15 @@ export interface Strings {
 
 // Written out, since bundlers follow only literal paths. Each language is its own download on the web.
 const LOADERS: Partial<Record<Language, () => Promise<{ default: Strings }>>> = {
-  ar: () => import('./ar'),
+  en: async () => ({ default: english }),
+  ar: () => import('./ar.json'),
+  de: () => import('./de.json'),
+  es: () => import('./es.json'),
+  fr: () => import('./fr.json'),
+  it: () => import('./it.json'),
+  pl: () => import('./pl.json'),
+  ru: () => import('./ru.json'),
+  uk: () => import('./uk.json'),
 };
 
 export const loadStrings = async (language: Language): Promise<Strings> =>
