@@ -76,14 +76,17 @@ async function withItems(db: Db, scan: ScanRow): Promise<ScanResult> {
 export const readScan = async (db: Db, userId: string, id: string): Promise<ScanResult> =>
   withItems(db, await requireScan(db, { userId, id }));
 
-/** The scan as soon as it is `wanted`, or as it stands when `stop` aborts. */
+/** The scan as soon as it has a revision past `after`, or as it stands when `stop` aborts. */
 export async function awaitScan(
   { db, signals }: Platform,
   key: ScanKey,
-  wanted: (scan: ScanRow) => boolean,
+  after: number,
   stop: AbortSignal,
 ): Promise<ScanResult> {
-  const look = async (): Promise<ScanRow | undefined> => [await requireScan(db, key)].find(wanted);
+  const look = async (): Promise<ScanRow | undefined> => {
+    const scan = await requireScan(db, key);
+    return scan.revision > after ? scan : undefined;
+  };
   const scan = await signals.waitFor(userTopic(key.userId), look, { everyMs: LOOK_AGAIN_MS, stop });
   return withItems(db, scan ?? (await requireScan(db, key)));
 }

@@ -51,7 +51,7 @@ export function scanRoutes(api: Api, platform: Platform, web: Web): void {
     ({ userId, params: { id }, query: { after }, wait }) =>
       after === undefined
         ? readScan(db, userId, id)
-        : awaitScan(platform, { userId, id }, ({ revision }) => revision > after, wait(LONGEST_WAIT_MS)),
+        : awaitScan(platform, { userId, id }, after, wait(LONGEST_WAIT_MS)),
     { waitsWith: 'after' },
   );
   api.route(getScanPhoto, ({ userId, params, query }) =>
