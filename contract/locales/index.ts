@@ -11,12 +11,18 @@ export interface Strings {
 const LOADERS: Partial<Record<Language, () => Promise<{ default: Strings }>>> = {
   en: async () => ({ default: english }),
   ar: () => import('./ar.json'),
+  ca: () => import('./ca.json'),
   de: () => import('./de.json'),
   es: () => import('./es.json'),
   fr: () => import('./fr.json'),
   it: () => import('./it.json'),
+  nl: () => import('./nl.json'),
   pl: () => import('./pl.json'),
+  'pt-BR': () => import('./pt-BR.json'),
+  'pt-PT': () => import('./pt-PT.json'),
+  ro: () => import('./ro.json'),
   ru: () => import('./ru.json'),
+  sv: () => import('./sv.json'),
   uk: () => import('./uk.json'),
 };
 
