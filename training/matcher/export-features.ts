@@ -86,12 +86,7 @@ async function recordStudioView(
   await recorder.record('studio', fadeAround(view, kept, 1), { ...item, types: [] }, alone ? [item] : items);
 }
 
-export async function exportFeatures(
-  dataDir: string,
-  workDir: string,
-  threads: number,
-  limit = Infinity,
-): Promise<void> {
+export async function exportFeatures(dataDir: string, workDir: string, threads: number): Promise<void> {
   const recorder = new Recorder(await loadImageEncoder(modelStore(), threads));
   let turn = 0;
   for await (const labelled of labelledPhotos(dataDir, 'ccp')) {
