@@ -22,7 +22,7 @@ from detector.subjects import guess_mask, lone_garments, people
 
 HERE = Path(__file__).parent
 LOCATOR_SAMPLES, LOCATOR_STEPS = 2400, 3000
-PARSER_SAMPLES, PARSER_STEPS = 4500, 7000
+PARSER_SAMPLES, PARSER_STEPS = 4500, 4500  # More steps only memorise the 643 people.
 
 
 def use_one_core() -> None:

@@ -7,6 +7,7 @@ from typing import TypeVar
 
 import torch
 from torch import Tensor, nn
+from torch.nn import functional
 from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 
 from .backbone import FEATURES
@@ -14,6 +15,7 @@ from .heads import Locator, Parser
 from .losses import Losses
 from .muon import Muon
 from .samples import DETAIL, Batch, batches, seed
+from .subjects import HEMMED_LABELS, LEGGED_LABELS
 
 Head = TypeVar("Head", Locator, Parser)
 BATCH, REPORT_EVERY = 4, 200
@@ -52,15 +54,16 @@ class ParserInUse(nn.Module):
         super().__init__()
         self.parser = parser
 
-    def forward(self, tokens: Tensor, colours: Tensor) -> tuple[Tensor, Tensor]:
-        parts, presence, _, _ = self.parser(tokens, colours)
-        return parts.softmax(-1), presence.sigmoid()
+    def forward(self, tokens: Tensor, colours: Tensor) -> tuple[Tensor, Tensor, Tensor]:
+        parts, presence, _, labels = self.parser(tokens, colours)
+        hemmed, legged = (labels[..., group].logsumexp(-1)[:, None] for group in (HEMMED_LABELS, LEGGED_LABELS))
+        return parts.softmax(-1), presence.sigmoid(), functional.interpolate(hemmed - legged, scale_factor=4, mode="bilinear").sigmoid()
 
 
 def export(head: Locator | Parser, file: Path) -> None:
     rows, columns = 6, 4
     if isinstance(head, Parser):
-        model, extra, outputs = ParserInUse(head), {"colours": torch.zeros(1, rows * DETAIL, columns * DETAIL, 3, dtype=torch.uint8)}, ["parts", "presence"]
+        model, extra, outputs = ParserInUse(head), {"colours": torch.zeros(1, rows * DETAIL, columns * DETAIL, 3, dtype=torch.uint8)}, ["parts", "presence", "hemmed"]
     else:
         model, extra, outputs = head, {"grid": torch.zeros(1, rows, columns)}, ["votes"]
     inputs = {"tokens": torch.zeros(1, rows * columns + 1, FEATURES)} | extra

@@ -17,6 +17,8 @@ ACCESSORY_PARTS = {"sunglasses": "glasses", "bracelet": "wristwear", "watch": "w
                    "stockings": "hosiery", "tights": "hosiery", "leggings": "hosiery"}
 SOURCE_LABELS = 59
 NO_LABEL = 255
+HEMMED_LABELS = [14, 35, 40, 42]  # dress, romper, shorts, skirt
+LEGGED_LABELS = [25, 27, 31, 45, 53]  # jeans, leggings, pants, stockings, tights
 
 
 @dataclass

@@ -1,4 +1,5 @@
-import type { Box, Category } from '@outfit/contract';
+import { CATEGORIES, type Box, type Category } from '@outfit/contract';
+import { best } from '../describe/vectors';
 import type { Pixels } from '../photo/pixels';
 import type { FoundItem, Mask } from '../types';
 import { area, enclosing, overlap, sharedArea } from './boxes';
@@ -45,10 +46,8 @@ export async function readDrawnBox(
   const anyGarment = maskOf(heatmapOf(parsing, ITEM_PARTS), box);
 
   const guess = async (): Promise<Category> => {
-    const ranked = Object.entries((await detector.classify(photo, box)).categories).sort(
-      (a, b) => b[1] - a[1],
-    );
-    return ranked[0]![0] as Category;
+    const { categories } = await detector.classify(photo, box);
+    return best(CATEGORIES, (category) => categories[category]);
   };
   return {
     category: told ?? part?.category ?? (await guess()),

@@ -1,66 +1,76 @@
-import type { Box, Category } from '@outfit/contract';
+import type { Box } from '@outfit/contract';
+import type { Describer } from '../describe';
 import { WHOLE, type Pixels } from '../photo/pixels';
 import type { FoundItem } from '../types';
 import { overlap } from './boxes';
 import { loneGarmentOf } from './lone-garment';
-import type { Networks } from './networks';
+import type { Networks, Parsing } from './networks';
 import { outfitOf, type Piece } from './outfit';
 import { closeUp, findSubjects, fromTheLeft, type Subject } from './subjects';
 
-/** A second opinion from the matching model, which has seen far more kinds of picture than our heads. */
-export type Classify = (
-  photo: Pixels,
-  box?: Box,
-) => Promise<{ clothing: number; categories: Record<Category, number> }>;
-
 export interface Detector extends Networks {
-  classify: Classify;
+  /** A second opinion from the matching model, which has seen far more kinds of picture than our heads. */
+  classify: Describer['classify'];
 }
 
 export const CLOSE_UP_PATCHES = 480;
-const CROWD_PATCHES = 320;
-const SURE = 0.8;
+const QUICK_PATCHES = 320;
+const LEAST_CLOTHING = 0.4;
+const SAME_ITEM = 0.6;
 
-async function findOutfits(detector: Detector, photo: Pixels, people: Subject[]): Promise<FoundItem[]> {
-  const outfits: Piece[][] = [];
-  for (const { box } of fromTheLeft(people)) {
-    const outfit = outfitOf(
-      await detector.parse(photo, closeUp(box, photo), people.length > 2 ? CROWD_PATCHES : CLOSE_UP_PATCHES),
-    );
-    const taken = outfits.flat();
-    const own = outfit.filter(
-      (piece) =>
-        !taken.some((other) => other.category === piece.category && overlap(other.box, piece.box) > 0.6),
-    );
-    if (own.length > 0) outfits.push(own);
-  }
-  const items = outfits.flatMap((outfit, person) => outfit.map((piece) => ({ ...piece, person })));
-  const isSure = items.filter((item) => item.confidence > SURE).length >= 2;
-  return isSure || (items.length > 0 && (await detector.classify(photo)).clothing > 0.5) ? items : [];
+/** Animals and furniture can pass for skin and one garment, but hardly for hair or a second garment too. */
+function isPlainlyDressed({ presence }: Parsing): boolean {
+  const { skin, hair, top, bottom, dress, outerwear, shoes } = presence;
+  const garments = [top, bottom, dress, outerwear, shoes].toSorted((a, b) => b - a);
+  return skin > 0.9 && garments[0]! > 0.6 && Math.max(hair, garments[1]!) > 0.85;
 }
 
-async function findLoneGarments(detector: Detector, photo: Pixels, boxes: Box[]): Promise<FoundItem[]> {
+async function findOutfit(detector: Detector, photo: Pixels, box: Box, patches: number): Promise<Piece[]> {
+  const parsing = await detector.parse(photo, closeUp(box, photo), patches);
+  const outfit = outfitOf(parsing);
+  if (outfit.length === 0 || isPlainlyDressed(parsing)) return outfit;
+  return (await detector.classify(photo, parsing.frame)).clothing > LEAST_CLOTHING ? outfit : [];
+}
+
+async function findOutfits(detector: Detector, photo: Pixels, people: Subject[]): Promise<FoundItem[]> {
   const items: FoundItem[] = [];
-  for (const box of boxes) {
-    const frame = closeUp(box, photo);
-    const { clothing, categories } = await detector.classify(photo, frame);
-    if (clothing < 0.5) continue;
-    items.push({
-      ...loneGarmentOf(await detector.parse(photo, frame, CROWD_PATCHES), categories, box),
-      person: null,
-    });
+  const isTaken = (piece: Piece): boolean =>
+    items.some((item) => item.category === piece.category && overlap(item.box, piece.box) > SAME_ITEM);
+  for (const { box } of fromTheLeft(people)) {
+    const outfit = await findOutfit(
+      detector,
+      photo,
+      box,
+      people.length > 2 ? QUICK_PATCHES : CLOSE_UP_PATCHES,
+    );
+    const person = (items.at(-1)?.person ?? -1) + 1;
+    items.push(...outfit.filter((piece) => !isTaken(piece)).map((piece) => ({ ...piece, person })));
   }
   return items;
+}
+
+/** Reads something that the locator did not take for a person, though the close-up may yet show one. */
+async function findInObject(detector: Detector, photo: Pixels, box: Box): Promise<FoundItem[]> {
+  const frame = closeUp(box, photo);
+  const { clothing, categories } = await detector.classify(photo, frame);
+  if (clothing < LEAST_CLOTHING) return [];
+  const parsing = await detector.parse(photo, frame, QUICK_PATCHES);
+  if (isPlainlyDressed(parsing)) return outfitOf(parsing).map((piece) => ({ ...piece, person: 0 }));
+  return [{ ...loneGarmentOf(parsing, categories, box), person: null }];
 }
 
 /** A coarse look at the whole photo finds people and lone garments; a close-up of each finds the items. */
 export async function findItems(detector: Detector, photo: Pixels): Promise<FoundItem[]> {
   const subjects = findSubjects(await detector.locate(photo));
-  const people = subjects.filter((subject) => subject.worn);
-  if (people.length > 0) return findOutfits(detector, photo, people);
-  return findLoneGarments(
+  if (subjects.length === 0) return findInObject(detector, photo, WHOLE);
+
+  const items = await findOutfits(
     detector,
     photo,
-    subjects.length > 0 ? subjects.map((subject) => subject.box) : [WHOLE],
+    subjects.filter((subject) => subject.worn),
   );
+  if (items.length > 0) return items;
+  for (const { box } of subjects.filter((subject) => !subject.worn))
+    items.push(...(await findInObject(detector, photo, box)));
+  return items;
 }

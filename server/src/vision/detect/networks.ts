@@ -29,6 +29,8 @@ export interface Parsing extends Grid {
   /** For each cell, row by row, the probability of each of `PARTS`. */
   shares: Float32Array;
   presence: Record<Part, number>;
+  /** For each cell, the probability that a bottom there is a skirt or shorts, and not long legwear. */
+  hemmed: Float32Array;
 }
 
 export interface Networks {
@@ -84,11 +86,12 @@ export async function loadNetworks(store: ModelStore, threads: number): Promise<
         sample(photo, frame, grid, COLOURS_PER_PATCH),
       ]);
       const { tokens } = await backbone.run({ pixels });
-      const { parts, presence } = await parser.run({ tokens: tokens!, colours });
+      const { parts, presence, hemmed } = await parser.run({ tokens: tokens!, colours });
       return {
         frame,
         columns: grid.columns * CELLS_PER_PATCH,
         rows: grid.rows * CELLS_PER_PATCH,
+        hemmed: hemmed!.data as Float32Array,
         shares: parts!.data as Float32Array,
         presence: Object.fromEntries(PARTS.map((part, index) => [part, presence!.data[index]])) as Record<
           Part,
