@@ -18,6 +18,9 @@ const MOST_CARDS = 10;
 
 export const productColor = sql<Color>`${products.appearance} ->> 'color'`;
 
+/** A card names only a colour and a type, so a plain product pictures it best. */
+const isPatterned = sql`${products.appearance} ->> 'pattern' <> 'plain'`;
+
 export const offeredTo = (department: Department | undefined): SQL | undefined =>
   and(eq(products.inStock, true), department && inArray(products.department, [department, 'unisex']));
 
@@ -50,7 +53,7 @@ export async function countTrends(db: Db, department: Department | undefined): P
       type: products.type,
       arrivals,
       sample: sql<boolean>`bool_or(${shops.sample})`,
-      pictureId: sql<string>`(array_agg(${products.pictureId} order by ${products.createdAt} desc, ${products.id}))[1]`,
+      pictureId: sql<string>`(array_agg(${products.pictureId} order by ${isPatterned}, ${products.createdAt} desc, ${products.id}))[1]`,
     })
     .from(products)
     .innerJoin(shops, eq(shops.id, products.shopId))

@@ -14,11 +14,20 @@ import { stockShop } from '../../test/outside/stocked-shop';
 import { startTestServer, type TestServer, type TestUser } from '../../test/support';
 import { DAY, fromNow } from '../accounts/time';
 import { scanItems, scans } from '../scans/tables';
+import type { Appearance } from '../vision/describe/types';
 import { announceTask } from './announce';
 import { countTrends } from './counting';
 
 let server: TestServer;
 let user: TestUser;
+
+const PLAIN_PICTURE = 'a'.repeat(32);
+const striped: Omit<Appearance, 'embedding'> = {
+  type: 'blazer',
+  color: 'navy',
+  lab: [20, 0, -20],
+  pattern: 'striped',
+};
 
 beforeAll(async () => {
   server = await startTestServer();
@@ -30,8 +39,8 @@ beforeAll(async () => {
     { color: 'red', type: 'dress', department: 'women', price: '30.00' },
     { color: 'red', type: 'dress', department: 'women', price: '40.00' },
     { color: 'red', type: 'dress', department: 'women', inStock: false },
-    { color: 'navy', type: 'blazer' },
-    { color: 'navy', type: 'blazer' },
+    { color: 'navy', type: 'blazer', appearance: striped },
+    { color: 'navy', type: 'blazer', pictureId: PLAIN_PICTURE, createdAt: fromNow(-DAY) },
     { color: 'grey', type: 'blazer' },
     { color: 'pink', type: 'scarf', inStock: false },
     { color: 'olive', type: 'parka', createdAt: fromNow(-90 * DAY) },
@@ -70,7 +79,11 @@ test('new products in stock make the cards, the largest group first and one of e
       locale: 'en',
       imageUrl: expect.stringMatching(/^\/product-pictures\//),
     },
-    { id: 'navy-blazer', tags: ['outerwear', 'blazer', 'navy'] },
+    {
+      id: 'navy-blazer',
+      tags: ['outerwear', 'blazer', 'navy'],
+      imageUrl: expect.stringContaining(PLAIN_PICTURE),
+    },
   ]);
 });
 
