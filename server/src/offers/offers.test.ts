@@ -79,6 +79,12 @@ describe('offers', () => {
     expect(await exact()).toEqual([]);
   });
 
+  it('show a product that a shop lists twice only once', async () => {
+    await stock('first', 0.5, { pictureId: 'a'.repeat(32) });
+    await stock('again', 0.5, { pictureId: 'a'.repeat(32) });
+    expect(await shown()).toHaveLength(1);
+  });
+
   it('keep to the category, the department and the current embedder', async () => {
     await stock('women', 0.5);
     await stock('men', 0.5, { department: 'men' });

@@ -44,7 +44,7 @@ export async function refineItem(
   const filter: Omit<ProductFilter, 'category'> = {
     department,
     shopId,
-    budget,
+    patterns: namesOf(wish.wanted, 'pattern'),
     types: namesOf(wish.wanted, 'type').filter((type) => CATEGORY_OF_TYPE[type] === sought.category),
     colors:
       colors.length > 0 || unwantedColors.length === 0

@@ -1,4 +1,4 @@
-import type { Category, Color, Department, GarmentType, Money, Offer } from '@outfit/contract';
+import type { Category, Color, Department, GarmentType, Money, Offer, Pattern } from '@outfit/contract';
 import { and, desc, eq, inArray, innerProduct, lte, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db';
 import { offerColumns, offerFields } from '../shops/offer-fields';
@@ -10,6 +10,7 @@ export interface ProductFilter {
   category: Category;
   types?: readonly GarmentType[];
   colors?: readonly Color[];
+  patterns?: readonly Pattern[];
   /** Unisex products belong to every department. */
   department?: Department;
   budget?: Money;
@@ -32,6 +33,7 @@ function conditionsOf({
   category,
   types,
   colors,
+  patterns,
   department,
   budget,
   shopId,
@@ -42,6 +44,7 @@ function conditionsOf({
     eq(products.embedderId, EMBEDDER_ID),
     types?.length ? inArray(products.type, [...types]) : undefined,
     colors?.length ? inArray(sql`${products.appearance}->>'color'`, [...colors]) : undefined,
+    patterns?.length ? inArray(sql`${products.appearance}->>'pattern'`, [...patterns]) : undefined,
     department && inArray(products.department, [department, 'unisex']),
     budget && and(eq(products.currency, budget.currency), lte(products.price, budget.price)),
     shopId === undefined ? undefined : eq(products.shopId, shopId),

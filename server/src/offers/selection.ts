@@ -12,7 +12,7 @@ export interface Preferences {
 
 const OFFERS_SHOWN = 12;
 /** Below this a product no longer looks like the item. */
-const LEAST_SIMILARITY = 0.25;
+const LEAST_SIMILARITY = 0.22;
 /** Beside a very close alternative, much looser ones would be padding. */
 const MOST_BEHIND_BEST = 0.13;
 /** About that of a garment of the same type and colour. */
@@ -42,7 +42,12 @@ export async function liveOffers(db: Db, lists: Match[][], department?: Departme
 }
 
 /** Drops what is not close enough to show. The sample shop is too small to be close, and always gives its nearest. */
-export function goodOffers(offers: Offer[]): Offer[] {
+export function goodOffers(listed: Offer[]): Offer[] {
+  // Some shops list one product twice.
+  const looks = listed.map(({ store, imageUrl, price, currency }) =>
+    [store, imageUrl, price, currency].join(' '),
+  );
+  const offers = listed.filter((_, index) => looks.indexOf(looks[index]!) === index);
   const closest = Math.max(
     ...offers.filter((offer) => offer.matchType === 'alternative').map((offer) => offer.similarity),
   );

@@ -1,4 +1,4 @@
-import { CATEGORY_OF_TYPE } from '@outfit/contract';
+import { CATEGORY_OF_TYPE, TYPES_BY_CATEGORY } from '@outfit/contract';
 import { labOfColor } from '../vision/describe/color';
 import type { Lab } from '../vision/describe/types';
 import { unit } from '../vision/describe/vectors';
@@ -8,7 +8,7 @@ import { namesOf, type Change, type Wish } from './words';
 export type EmbedText = (text: string) => Promise<Float32Array>;
 
 /** How far each wish turns the item's embedding, which has length 1. */
-const STRENGTH = 0.6;
+const STRENGTH = 1.3;
 const LIGHTNESS_STEP = 25;
 
 /** What a change moves towards, and away from. */
@@ -60,6 +60,12 @@ export async function applyWish(item: Item, wish: Wish, embedText: EmbedText): P
     embedding = embedding.map((value, index) => value + STRENGTH * direction[index]!);
   }
 
+  // Free words may well ask for another type: a shirt "with a hood" is a hoodie.
+  const isOpenEnded = wish.wantedText !== '' || wish.unwantedText !== '';
+  const anyType = Object.fromEntries(
+    TYPES_BY_CATEGORY[item.category].map((other) => [other, other === type ? 1 : 0.7]),
+  );
+  const typeOdds = wantedType ? undefined : isOpenEnded ? anyType : appearance.typeOdds;
   const [lightness, ...hue] = color === appearance.color ? appearance.lab : labOfColor(color);
   const shift = LIGHTNESS_STEP * (Number(changes.includes('lighter')) - Number(changes.includes('darker')));
   const lab: Lab = [Math.min(100, Math.max(0, lightness + shift)), ...hue];
@@ -68,7 +74,7 @@ export async function applyWish(item: Item, wish: Wish, embedText: EmbedText): P
     appearance: {
       embedding: unit(embedding),
       type,
-      typeOdds: wantedType ? undefined : appearance.typeOdds,
+      typeOdds,
       color,
       lab,
       pattern,
