@@ -13,6 +13,7 @@ class Directory {
     this.uri = addressOf(parts);
   }
   create() {}
+  list = () => [...files.keys()].filter((uri) => uri.startsWith(this.uri)).map((uri) => new File(uri));
   delete() {
     for (const uri of files.keys()) if (uri.startsWith(this.uri)) files.delete(uri);
   }
@@ -26,6 +27,12 @@ class File {
   }
   get exists() {
     return files.has(this.uri);
+  }
+  get name() {
+    return this.uri.split('/').at(-1);
+  }
+  get lastModified() {
+    return [...files.keys()].indexOf(this.uri);
   }
   get size() {
     return files.get(this.uri)?.length ?? 0;

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
@@ -22,10 +23,25 @@ const TABS: { name: keyof TabParams; screen: ComponentType; idle: IconName; acti
   { name: 'Settings', screen: SettingsScreen, idle: 'cog-outline', active: 'cog' },
 ];
 
+/** The width of an average letter, as a share of the font's size. */
+const LETTER_WIDTH = 0.56;
+
+/** A label takes its tab's whole width, and all shrink together until the longest fits. */
+function labelFit(titles: string[], barWidth: number): { width: number; maxWidth: number; fontSize: number } {
+  const width = barWidth / titles.length;
+  const fitting = width / (LETTER_WIDTH * Math.max(...titles.map(({ length }) => length)));
+  return { width, maxWidth: width, fontSize: Math.max(9, Math.min(12, fitting)) };
+}
+
 export function HomeTabs(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const height = 60 + useSafeAreaInsets().bottom;
+  const titleOf = (name: string): string => t(`tabs.${name.toLowerCase()}`);
+  const label = labelFit(
+    TABS.map(({ name }) => titleOf(name)),
+    Math.min(useWindowDimensions().width, COLUMN_WIDTH),
+  );
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -36,7 +52,7 @@ export function HomeTabs(): ReactElement {
       }}
     >
       {TABS.map(({ name, screen, idle, active }) => {
-        const title = t(`tabs.${name.toLowerCase()}`);
+        const title = titleOf(name);
         return (
           <Tabs.Screen
             key={name}
@@ -55,7 +71,7 @@ export function HomeTabs(): ReactElement {
                   centered
                   numberOfLines={1}
                   maxFontSizeMultiplier={1.2}
-                  style={styles.label}
+                  style={label}
                 >
                   {title}
                 </Text>
@@ -79,5 +95,4 @@ const useStyles = themedStyles((colors) => ({
     elevation: 0,
   },
   tab: { minWidth: 0 },
-  label: { marginHorizontal: -5 },
 }));

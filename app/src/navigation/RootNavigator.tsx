@@ -1,14 +1,18 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnectLinks } from '../components/account/useConnectLinks';
 import { useRightToLeft } from '../i18n';
 import { HomeScreen } from '../screens/HomeScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { StartFailureScreen } from '../screens/StartFailureScreen';
+import { followBackButton } from '../services/backButton';
+import { accountUnreadable } from '../services/startApp';
 import { selectUserId } from '../store/deviceSlice';
 import { useAppSelector } from '../store/hooks';
 import { useColors } from '../styles/theme';
+import { useSignal } from '../utils/signal';
 import { accountScreens } from './accountRoutes';
 import { chatScreens } from './chatRoutes';
 import { navigationRef } from './navigationRef';
@@ -30,7 +34,9 @@ export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const userId = useAppSelector(selectUserId);
+  const unreadable = useSignal(accountUnreadable);
   useConnectLinks();
+  useEffect(() => followBackButton(), []);
   const theme = {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background: colors.screen, card: colors.screen, text: colors.text },
@@ -44,7 +50,7 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {userId === null ? (
-          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignIn" component={unreadable ? StartFailureScreen : SignInScreen} />
         ) : (
           SIGNED_IN_SCREENS.map(([name, screen]) => (
             <Stack.Screen key={name} name={name} component={screen} />

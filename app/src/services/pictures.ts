@@ -1,6 +1,7 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { request } from './api';
+import { overBudget } from './pictureBudget';
 
 // Documents rather than the cache folder, which the system may empty while the user is offline.
 const folder = (): Directory => new Directory(Paths.document, 'pictures');
@@ -22,6 +23,21 @@ export async function keepPicture(path: string): Promise<string> {
 export async function forgetPicture(path: string): Promise<void> {
   const file = await fileOf(path);
   if (file.exists) file.delete();
+}
+
+/** Removes the oldest pictures beyond the budget, but none of the `needed` paths. */
+export async function trimPictures(needed: string[]): Promise<void> {
+  const spared = new Set((await Promise.all(needed.map(fileOf))).map(({ name }) => name));
+  if (!folder().exists) return;
+  // Each figure is a native call, so it is read once and not at every comparison.
+  const others = folder()
+    .list()
+    .flatMap((file) =>
+      file instanceof File && !spared.has(file.name)
+        ? [{ file, size: file.size, lastModified: file.lastModified }]
+        : [],
+    );
+  for (const { file } of overBudget(others)) file.delete();
 }
 
 export async function forgetPictures(): Promise<void> {

@@ -1,5 +1,6 @@
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { clear, createStore, del, delMany, get, set, values } from 'idb-keyval';
 import { request } from './api';
+import { overBudget } from './pictureBudget';
 
 const kept = createStore('outfit-finder-pictures', 'pictures');
 const addresses = new Map<string, string>();
@@ -11,8 +12,10 @@ export async function keepPicture(path: string): Promise<string> {
   let picture = await get<Blob>(path, kept);
   if (!picture) {
     picture = await request<Blob>({ url: path, responseType: 'blob' });
+    // As a file it knows its path and its age.
+    const file = new File([picture], path, { type: picture.type });
     // A full disk costs the offline copy, not the picture on screen.
-    await set(path, picture, kept).catch(() => undefined);
+    await set(path, file, kept).catch(() => undefined);
   }
   const address = addresses.get(path) ?? URL.createObjectURL(picture);
   addresses.set(path, address);
@@ -20,6 +23,15 @@ export async function keepPicture(path: string): Promise<string> {
 }
 
 export const forgetPicture = (path: string): Promise<void> => del(path, kept);
+
+export async function trimPictures(needed: string[]): Promise<void> {
+  const spared = new Set(needed);
+  const others = (await values<File>(kept)).filter(({ name }) => !spared.has(name));
+  await delMany(
+    overBudget(others).map(({ name }) => name),
+    kept,
+  );
+}
 
 export async function forgetPictures(): Promise<void> {
   addresses.forEach((address) => URL.revokeObjectURL(address));

@@ -30,8 +30,9 @@ export const deliver =
   async (dispatch, getState) => {
     const { id, threadId, text } = message;
     const state = getState();
+    const sameAccount = (): boolean => selectUserId(getState()) === selectUserId(state);
     const show = (shown: ChatMessage): void => {
-      if (selectUserId(getState()) === selectUserId(state)) dispatch(messageChanged(shown));
+      if (sameAccount()) dispatch(messageChanged(shown));
     };
     show({ ...message, status: 'sending' });
     try {
@@ -41,6 +42,7 @@ export const deliver =
         photo && call(addChatImage, { upload: { id } }, { image: photo.file }),
         syncIfPossible(),
       ]);
+      if (!sameAccount()) return;
       const profile = {
         ...selectProfile(state),
         language: currentLanguage(),

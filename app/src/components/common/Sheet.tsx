@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -13,6 +13,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { onBackButton } from '../../services/backButton';
 import { COLUMN_WIDTH, radius, space, themedStyles } from '../../styles/theme';
 import { ConfirmHost } from './ConfirmHost';
 import { DirectionView } from './DirectionView';
@@ -50,6 +51,15 @@ export function Sheet({ title, onClose, height, scroll = true, footer, children 
       if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
       drop.set(withTiming(0));
     });
+
+  useEffect(
+    () =>
+      onBackButton(() => {
+        onClose();
+        return true;
+      }),
+    [onClose],
+  );
 
   return (
     <Modal

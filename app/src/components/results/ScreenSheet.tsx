@@ -1,8 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ComponentProps, ReactElement } from 'react';
+import { useEffect, type ComponentProps, type ReactElement } from 'react';
+import { onBackButton } from '../../services/backButton';
 import { Sheet } from '../common/Sheet';
 
 /** A sheet that steps aside while another screen covers its own, and is there again afterwards. */
 export function ScreenSheet(props: ComponentProps<typeof Sheet>): ReactElement | null {
-  return useIsFocused() ? <Sheet {...props} /> : null;
+  const focused = useIsFocused();
+  // Meanwhile it holds its place in the browser's history.
+  useEffect(() => (focused ? undefined : onBackButton(() => false)), [focused]);
+  return focused ? <Sheet {...props} /> : null;
 }

@@ -22,7 +22,8 @@ async function clearDevice(farewell?: Promise<unknown>): Promise<void> {
 
 /** Asks first, and tells whether the user went ahead. */
 export async function signOut(store: AppStore): Promise<boolean> {
-  const losing = hasUnsentWork(store.getState());
+  // An account that failed to load may hold unsent work too.
+  const losing = !store.getState().device.userId || hasUnsentWork(store.getState());
   const agreed = await confirm({
     title: i18n.t('settings.signOut'),
     message: i18n.t(losing ? 'settings.signOutLoses' : 'settings.signOutClears'),

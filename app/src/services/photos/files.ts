@@ -26,7 +26,9 @@ export async function dropPhoto(key: string): Promise<void> {
   if (file.exists) file.delete();
 }
 
+/** Also removes the copies that the picker and the converter leave of every photo. */
 export async function dropPhotosUnder(prefix: string): Promise<void> {
-  const folder = new Directory(Paths.document, 'photos', prefix);
-  if (folder.exists) folder.delete();
+  const copies = ['ImagePicker', 'ImageManipulator'].map((name) => new Directory(Paths.cache, name));
+  for (const folder of [new Directory(Paths.document, 'photos', prefix), ...copies])
+    if (folder.exists) folder.delete();
 }

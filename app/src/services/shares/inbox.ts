@@ -1,6 +1,7 @@
 import type { AppThunk } from '../../store';
 import { selectUserId } from '../../store/deviceSlice';
-import { scansAdded, type ScanEntry } from '../../store/scans/slice';
+import { scanKey } from '../../store/scans/persistence';
+import { scanChanged, scansAdded, type ScanEntry } from '../../store/scans/slice';
 import { newEntry, queuePhoto, withinLimit, type ScanInput } from '../../store/scans/starting';
 import { createSignal } from '../../utils/signal';
 import { dropPhoto, keepPhoto, loadPhoto, preparePhoto } from '../photos';
@@ -31,10 +32,16 @@ export const claimKeptShares = (): AppThunk<Promise<string[]>> => async (dispatc
   const claimed: string[] = [];
   for (const entry of kept) {
     const photo = await loadPhoto(inboxKey(entry.id));
-    if (!selectUserId(getState())) break;
+    const userId = selectUserId(getState());
+    if (!userId) break;
     if (photo || entry.outgoing) {
       dispatch(scansAdded([{ ...entry, unprepared: Boolean(photo) }]));
-      if (photo) await dispatch(queuePhoto(entry.id, photo));
+      if (photo) {
+        await dispatch(queuePhoto(entry.id, photo));
+        // On a phone the inbox's file is about to go, so the screen shows the queue's copy.
+        const queued = await loadPhoto(scanKey(userId, entry.id));
+        if (queued) dispatch(scanChanged({ id: entry.id, localUri: queued.uri }));
+      }
       claimed.push(entry.id);
     }
     await storage.remove([inboxKey(entry.id)]);

@@ -2,7 +2,7 @@ import { picturesOf, type RecordKind, SYNC_ROUTES, type WardrobeItem } from '@ou
 import type { AppStore } from '..';
 import { i18n } from '../../i18n';
 import { call, RequestError } from '../../services/api';
-import { keepPicture } from '../../services/pictures';
+import { keepPicture, trimPictures } from '../../services/pictures';
 import { showToast } from '../../services/prompts';
 import { inTurns } from '../../utils/inTurns';
 import { selectOnline } from '../deviceSlice';
@@ -13,6 +13,7 @@ import { selectStylebooks, selectUnsentCount, selectWardrobe } from './selectors
 import { recordsLoaded } from './slice';
 
 const PAGE_SIZE = 1000;
+const TRIM_EVERY_MS = 3_600_000;
 
 let exchangeNow = (): Promise<void> => Promise.resolve();
 
@@ -36,12 +37,18 @@ function serverUntil(stopping: AbortSignal): RecordServer {
   };
 }
 
-/** Fetches each record's pictures once, so that they show offline. */
+/** Fetches each record's pictures once, so that they show offline, and keeps all others within their budget. */
 function picturePrefetcher(store: AppStore, stopping: AbortSignal): () => Promise<void> {
   const fetched = new Set<string>();
+  let trimmedAt = 0;
   return inTurns(async () => {
     const state = store.getState();
-    for (const path of [...selectWardrobe(state), ...selectStylebooks(state)].flatMap(picturesOf)) {
+    const paths = [...selectWardrobe(state), ...selectStylebooks(state)].flatMap(picturesOf);
+    if (Date.now() - trimmedAt > TRIM_EVERY_MS) {
+      trimmedAt = Date.now();
+      await trimPictures(paths).catch(() => undefined);
+    }
+    for (const path of paths) {
       if (stopping.aborted) return;
       if (fetched.has(path) || !path.startsWith('/')) continue;
       const failure = await keepPicture(path).then(
