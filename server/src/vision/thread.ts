@@ -7,7 +7,9 @@ export interface Request<Name extends keyof Tasks = keyof Tasks> {
   args: Parameters<Tasks[Name]>;
 }
 
-export type Result<Name extends keyof Tasks> = Awaited<ReturnType<Tasks[Name]>>;
+export type Result<Name extends keyof Tasks> = Tasks[Name] extends (...args: never) => Promise<infer Value>
+  ? Value
+  : never;
 
 export type Reply =
   | { kind: 'progress'; line: string }
@@ -37,7 +39,7 @@ export class Thread {
     const worker = (this.worker ??= this.start());
     worker.ref();
     try {
-      return await new Promise((resolve, reject) => {
+      return await new Promise<Result<Name>>((resolve, reject) => {
         this.running = { resolve: resolve as Running['resolve'], reject, onBoxes };
         worker.postMessage(request);
       });

@@ -2,7 +2,7 @@ import type { Box } from '@outfit/contract';
 import type { Describer } from '../describe';
 import { WHOLE, type Pixels } from '../photo/pixels';
 import type { FoundItem } from '../types';
-import { overlap } from './boxes';
+import { area, overlap } from './boxes';
 import { loneGarmentOf } from './lone-garment';
 import type { Networks, Parsing } from './networks';
 import { outfitOf, type Piece } from './outfit';
@@ -17,6 +17,8 @@ export const CLOSE_UP_PATCHES = 480;
 const QUICK_PATCHES = 320;
 const LEAST_CLOTHING = 0.4;
 const SAME_ITEM = 0.6;
+const LARGE_TOP = 0.25;
+const SURELY_OUTERWEAR = 0.6;
 
 /** Animals and furniture can pass for skin and one garment, but hardly for hair or a second garment too. */
 function isPlainlyDressed({ presence }: Parsing): boolean {
@@ -25,11 +27,23 @@ function isPlainlyDressed({ presence }: Parsing): boolean {
   return skin > 0.9 && garments[0]! > 0.6 && Math.max(hair, garments[1]!) > 0.85;
 }
 
+/** The parser knows jackets by what shows under them, so it calls a closed one a top. A large one is worth a second look. */
+async function recheckTop(detector: Detector, photo: Pixels, outfit: Piece[]): Promise<Piece[]> {
+  const top = outfit.find((piece) => piece.category === 'top' && area(piece.box) > LARGE_TOP);
+  if (!top || outfit.some((piece) => piece.category === 'outerwear')) return outfit;
+  const { categories } = await detector.classify(photo, top.box);
+  return outfit.map((piece) =>
+    piece === top && categories.outerwear > SURELY_OUTERWEAR ? { ...piece, category: 'outerwear' } : piece,
+  );
+}
+
 async function findOutfit(detector: Detector, photo: Pixels, box: Box, patches: number): Promise<Piece[]> {
   const parsing = await detector.parse(photo, closeUp(box, photo), patches);
   const outfit = outfitOf(parsing);
-  if (outfit.length === 0 || isPlainlyDressed(parsing)) return outfit;
-  return (await detector.classify(photo, parsing.frame)).clothing > LEAST_CLOTHING ? outfit : [];
+  if (outfit.length === 0) return [];
+  const isClothing =
+    isPlainlyDressed(parsing) || (await detector.classify(photo, parsing.frame)).clothing > LEAST_CLOTHING;
+  return isClothing ? recheckTop(detector, photo, outfit) : [];
 }
 
 async function findOutfits(detector: Detector, photo: Pixels, people: Subject[]): Promise<FoundItem[]> {

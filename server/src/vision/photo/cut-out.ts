@@ -22,7 +22,7 @@ export async function cutOut(
   const maskCell = Math.max(size.width / mask.width, size.height / mask.height);
   const alpha = refineMatte(crop, rough, Math.ceil(1.5 * maskCell));
   return fromPixels(crop)
-    .joinChannel(alpha, { raw: { ...size, channels: 1 } })
+    .joinChannel(Buffer.from(alpha), { raw: { ...size, channels: 1 } })
     .webp({ quality: 88, effort: 2 })
     .toBuffer();
 }

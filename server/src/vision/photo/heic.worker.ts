@@ -4,9 +4,13 @@ import decodeHeif from 'heic-decode';
 import sharp from 'sharp';
 import { withProfile } from './colour-profile';
 import type { HeicJob } from './heic';
+import type { Size } from './pixels';
+
+type Decodable = Awaited<ReturnType<typeof decodeHeif.all>>[number];
 
 async function convert({ bytes, longestSide, icc }: HeicJob): Promise<Buffer | null> {
-  const [image] = await decodeHeif.all({ buffer: bytes });
+  // The library gives each picture's size before decoding it, though its published types leave that out.
+  const [image] = (await decodeHeif.all({ buffer: bytes })) as (Size & Decodable)[];
   // Only the primary picture's size has been checked, and a file may hold several.
   if (!image || image.width * image.height > PHOTO_LIMITS.pixels) return null;
   const { data, width, height } = await image.decode();
