@@ -6,6 +6,7 @@ const TECHNOLOGIES = ['vision', 'db', 'jobs', 'files', 'mail', 'push', 'weather'
 const FEATURES = [
   'accounts',
   'analysis',
+  'backup',
   'chat',
   'notifications',
   'offers',

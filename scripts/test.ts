@@ -1,5 +1,6 @@
 // Every check, quickest first. It stops at the first that fails.
 import { spawnSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
 import { findChromium } from '../e2e/support/browser';
 
 const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -24,6 +25,11 @@ function installChromium(): void {
   );
 }
 
+const databaseTests = readdirSync('server', { recursive: true, encoding: 'utf8' })
+  .filter((file) => file.endsWith('.test.ts'))
+  .map((file) => `server/${file}`)
+  .filter((file) => /startTestServer|openTestPlatform/.test(readFileSync(file, 'utf8')));
+
 step('Lint', 'npm run -s lint');
 step('Types', 'npm run -s typecheck');
 step('Web bundle', 'npm run -s build:web');
@@ -36,4 +42,4 @@ step(
 step('App', 'npm -w app test');
 if (!findChromium()) installChromium();
 step('Contract, server and browser', 'npx vitest run');
-step('Server on PostgreSQL', 'npx tsx scripts/with-postgres.ts npx vitest run server');
+step('Server on PostgreSQL', `npx tsx scripts/with-postgres.ts npx vitest run ${databaseTests.join(' ')}`);
