@@ -10,6 +10,7 @@ const LEGEND: Record<string, Part> = {
   k: 'bottom',
   l: 'bottom',
   s: 'shoes',
+  g: 'glasses',
   w: 'wristwear',
 };
 
@@ -53,4 +54,10 @@ it('drops a doubtful top from a sure dress', () => {
 
 it('does not stretch one box across both wrists', () => {
   expect(outfitOf(drawn(['ww.......w']))[0]!.box.w).toBeLessThan(0.15);
+});
+
+it('joins the two lenses of glasses, but not a blob far below them', () => {
+  expect(outfitOf(drawn(['gg.gg', '.....', '.....', '.....', '.....', 'g....']))).toMatchObject([
+    { box: near(0.5, 0, 0.5, 1 / 6) },
+  ]);
 });

@@ -17,6 +17,8 @@ const SPECK = 0.025;
 const EDGE_LEVEL = { cloth: 0.45, thin: 0.28 };
 /** Worn on either wrist or ear, where one box round both would hold mostly other things. */
 const SCATTERED: Part[] = ['wristwear', 'trinket'];
+/** Small and in one piece, so a region far from the main one is something else. */
+const COMPACT: Part[] = ['glasses', 'hat', 'necklace', 'tie'];
 
 const massOf = ({ values }: Heatmap): number => values.reduce((sum, value) => sum + value, 0);
 const boxOf = (regions: Region[]): Box => enclosing(regions.map((region) => region.box));
@@ -46,13 +48,18 @@ function layersOf(bottom: Heatmap, hemmed: Float32Array): Heatmap[] {
   return [weighted((chance) => chance), weighted((chance) => 1 - chance)];
 }
 
+function belongs(region: Region, main: Region, part: Part): boolean {
+  if (SCATTERED.includes(part)) return region === main;
+  const both = boxOf([region, main]);
+  const isFar = both.w > 2 * (main.box.w + region.box.w) || both.h > 2 * (main.box.h + region.box.h);
+  return region.mass > SPECK * main.mass && !(isFar && COMPACT.includes(part));
+}
+
 function pieceOf(heatmap: Heatmap, part: Part, presence: number): Piece[] {
   const category = categoryOf(part);
   const level = category === 'bag' || category === 'accessory' ? EDGE_LEVEL.thin : EDGE_LEVEL.cloth;
   const above = (least: number): Region[] =>
-    regionsOf(heatmap, least).filter((region, rank, all) =>
-      SCATTERED.includes(part) ? rank === 0 : region.mass > SPECK * all[0]!.mass,
-    );
+    regionsOf(heatmap, least).filter((region, _, all) => belongs(region, all[0]!, part));
   const [core] = above(EDGE_LEVEL.cloth);
   if (!core) return [];
 
