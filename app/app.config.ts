@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { require as requireTypeScript } from 'tsx/cjs/api';
@@ -15,7 +15,6 @@ type Permissions = Record<'camera' | 'photos' | 'location' | 'network', string>;
 
 function permissionReasons(language: string): Permissions {
   const path = join(__dirname, '../contract/locales', `${language}.json`);
-  if (!existsSync(path)) return permissionReasons('en');
   return (JSON.parse(readFileSync(path, 'utf8')) as { scan: { permission: Permissions } }).scan.permission;
 }
 

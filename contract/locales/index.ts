@@ -8,7 +8,7 @@ export interface Strings {
 }
 
 // Written out, since bundlers follow only literal paths. Each language is its own download on the web.
-const LOADERS: Partial<Record<Language, () => Promise<{ default: Strings }>>> = {
+const LOADERS: Record<Language, () => Promise<{ default: Strings }>> = {
   en: async () => ({ default: english }),
   ar: () => import('./ar.json'),
   bg: () => import('./bg.json'),
@@ -45,6 +45,9 @@ const LOADERS: Partial<Record<Language, () => Promise<{ default: Strings }>>> = 
   sl: () => import('./sl.json'),
   sr: () => import('./sr.json'),
   sv: () => import('./sv.json'),
+  sw: () => import('./sw.json'),
+  ta: () => import('./ta.json'),
+  th: () => import('./th.json'),
   tr: () => import('./tr.json'),
   uk: () => import('./uk.json'),
   ur: () => import('./ur.json'),
@@ -54,4 +57,4 @@ const LOADERS: Partial<Record<Language, () => Promise<{ default: Strings }>>> = 
 };
 
 export const loadStrings = async (language: Language): Promise<Strings> =>
-  (await LOADERS[language]?.())?.default ?? english;
+  (await LOADERS[language]()).default;
