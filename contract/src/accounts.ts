@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Language } from './languages';
+import { Language, LanguageTag } from './languages';
 import { Currency, Id, Instant, text } from './primitives';
 import { route } from './route';
 import { Color, StyleTag } from './vocabulary';
@@ -81,7 +81,7 @@ export const sendEmailCode = route({
   path: '/auth/email',
   summary: 'Send a six-digit sign-in code',
   public: true,
-  body: z.object({ email: Email, language: Language.optional() }),
+  body: z.object({ email: Email, language: LanguageTag.optional() }),
   response: z.object({ delivery: z.enum(['mail', 'terminal']) }),
 });
 
@@ -139,7 +139,7 @@ export const putProfile = route({
   method: 'PUT',
   path: '/profile',
   summary: 'Save the profile unless a newer one is stored; answers with the one that stands',
-  body: Profile.partial({ updatedAt: true }),
+  body: Profile.extend({ language: LanguageTag.nullish() }).partial({ updatedAt: true }),
   response: OwnedProfile,
 });
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Profile } from './accounts';
+import { LanguageTag } from './languages';
 import { Offer } from './offers';
 import { Whereabouts } from './outfits';
 import { CalendarDate, Id, IdParams, Instant, text } from './primitives';
@@ -30,7 +31,17 @@ export const ChatMessage = z.object({
 });
 export type ChatMessage = z.infer<typeof ChatMessage>;
 
+const ProfileFields = z
+  .object({
+    ...Profile.omit({ updatedAt: true }).shape,
+    styleTags: Profile.shape.styleTags.unwrap(),
+    dislikedColors: Profile.shape.dislikedColors.unwrap(),
+    language: LanguageTag.nullish(),
+  })
+  .partial();
+
 export const ChatQuestion = Whereabouts.extend({
+  ...ProfileFields.shape,
   /** Repeating an id gives the first reply again. */
   id: Id.optional(),
   text: text(CHAT_LIMITS.textLength).default(''),
@@ -40,17 +51,15 @@ export const ChatQuestion = Whereabouts.extend({
   /** Both stand in only where the server knows no better. */
   season: Season.nullish(),
   weather: Weather.nullish(),
-  /** Overrides the stored profile, field by field. */
-  profile: z
-    .object({
-      ...Profile.omit({ updatedAt: true }).shape,
-      styleTags: Profile.shape.styleTags.unwrap(),
-      dislikedColors: Profile.shape.dislikedColors.unwrap(),
-    })
-    .partial()
-    .nullish(),
+  profile: ProfileFields.nullish(),
 }).refine(({ text, imageId }) => text.trim() || imageId, 'Send a text, an image or both');
 export type ChatQuestion = z.infer<typeof ChatQuestion>;
+
+/** What overrides the stored profile: its fields beside the text, or under `profile`. A `city` there is only the question's place. */
+export const profileOf = (question: ChatQuestion): z.infer<typeof ProfileFields> => ({
+  ...ProfileFields.omit({ city: true }).parse(question),
+  ...question.profile,
+});
 
 export const ChatReply = ChatMessage.extend({ stylebook: Stylebook.optional() });
 export type ChatReply = z.infer<typeof ChatReply>;

@@ -69,3 +69,9 @@ function languageOfTag(tag: string): Language | undefined {
 /** The first of these BCP 47 tags that we speak, or English. */
 export const closestLanguage = (tags: readonly string[]): Language =>
   tags.map(languageOfTag).find(Boolean) ?? 'en';
+
+/** What a caller may send: any BCP 47 tag, such as `de-AT`. */
+export const LanguageTag = z
+  .string()
+  .max(35)
+  .transform((tag) => closestLanguage([tag]));

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Language } from './languages';
+import { type Language, LanguageTag } from './languages';
 import { Id, IdParams, Instant } from './primitives';
 import { route } from './route';
 import { TrendId, trendTitle } from './trends';
@@ -75,7 +75,7 @@ export const registerDevice = route({
     platform: PushPlatform,
     token: z.string().regex(/^[\w:-]{1,1000}$/),
     /** The device's own, for a profile that names none. */
-    language: Language.default('en'),
+    language: LanguageTag.default('en'),
   }),
 });
 

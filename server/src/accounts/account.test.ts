@@ -40,6 +40,15 @@ describe('the profile', () => {
     expect(await user.call(putProfile, { body: edits[1] })).toMatchObject({ heightCm: 180 });
   });
 
+  test.each([
+    ['de-AT', 'de'],
+    ['zh-TW', 'zh-Hant'],
+    ['pt-PT', 'pt-PT'],
+  ])('takes the language %s as %s', async (tag, language) => {
+    const user = await server.signIn();
+    expect(await user.call(putProfile, { body: { language: tag } })).toMatchObject({ language });
+  });
+
   test('a clock far in the future cannot pin it', async () => {
     const user = await server.signIn();
     await user.call(putProfile, { body: { city: 'Oslo', updatedAt: '2099-01-01T00:00:00Z' } });

@@ -139,16 +139,28 @@ test('an empty wardrobe is dressed from the shops, within a budget, and more che
   const ask = threadOf(await newUser([]), BERLIN);
   const first = await ask('What to wear to a meeting tomorrow?');
   expect(piecesOf(first).every(({ offer }) => offer?.sample)).toBe(true);
-  const cheaper = await ask('cheaper');
-  // The first look may happen to be the cheapest.
-  expect(Math.sign(priceOf(cheaper) - priceOf(first))).toBe(
-    cheaper.text.includes('nothing cheaper') ? 0 : -1,
-  );
+  let [last, reply] = [first, await ask('cheaper')];
+  for (; reply.stylebook; [last, reply] = [reply, await ask('cheaper')])
+    expect(priceOf(reply)).toBeLessThan(priceOf(last));
+  expect(reply.text).toContain('nothing cheaper');
   expect(priceOf(await ask('my budget is 200'))).toBeLessThanOrEqual(200);
   expect(await ask('budget 10')).toMatchObject({
     text: expect.stringContaining('within that budget'),
     stylebookId: null,
   });
+});
+
+test("the profile's fields count beside the text as they do under `profile`", async () => {
+  const fields = {
+    heightCm: 155,
+    units: 'imperial',
+    styleTags: ['classic'],
+    language: 'en-US',
+  } satisfies Extras;
+  const ask = async (extras: Extras) => (await threadOf(user, BERLIN)('A meeting tomorrow', extras)).text;
+  const beside = await ask(fields);
+  expect(beside).toContain('63°F');
+  expect(beside).toBe(await ask({ profile: fields }));
 });
 
 test('the planner offers the missing piece and leaves it out of the look', async () => {

@@ -7,7 +7,7 @@ import {
   type Offer,
 } from '@outfit/contract';
 import { matchItem, offersFor, searchProducts } from '../offers';
-import { type Answer, budgetOf, type Turn } from './turn';
+import { type Answer, budgetOf, justUnder, type Turn } from './turn';
 
 const MOST_FINDS = 6;
 const CANDIDATES = 30;
@@ -50,11 +50,8 @@ async function candidatesFor(turn: Turn, budget?: Money): Promise<Find[][]> {
 
 export async function answerWithFinds(turn: Turn): Promise<Answer> {
   const { topic, say, closet } = turn;
-  const justUnder = topic.cost && {
-    ...topic.cost,
-    price: Math.max(0, Number(topic.cost.price) - 0.01).toFixed(2),
-  };
-  const budget = (turn.cheaper && justUnder) || budgetOf(turn);
+
+  const budget = turn.cheaper && topic.cost ? justUnder(topic.cost) : budgetOf(turn);
   const passed = topic.passed.flat();
   const candidates = await candidatesFor(turn, budget);
 

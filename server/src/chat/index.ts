@@ -21,7 +21,8 @@ import { listExchanges, listThreads, messagesOf, removeThread, requireExchanges 
 
 export { readOccasion } from './reading';
 
-const expireChatImages = defineJob('expire-chat-images', { cron: '20 3 * * *' });
+// Hourly, since a missed run is not made up for and a home server may be off every night.
+const expireChatImages = defineJob('expire-chat-images', { cron: '20 * * * *' });
 const ALL = Number.MAX_SAFE_INTEGER;
 
 export function chatFeature(platform: Platform, { forecaster }: { forecaster: Forecaster }): Feature {

@@ -8,7 +8,7 @@ import { openStock } from '../outfits/stock';
 import { type Outfit, suggestOutfit } from '../outfits/suggest';
 import { offersForPhoto } from './finds-answer';
 import { type Setting, settingOf } from './occasion-day';
-import { type Answer, budgetOf, formatMoney, type Turn } from './turn';
+import { type Answer, budgetOf, formatMoney, justUnder, type Turn } from './turn';
 
 const MOST_LOOKS = 3;
 
@@ -28,7 +28,7 @@ async function anchorOf(turn: Turn): Promise<Garment[]> {
   return [seenGarment('photo', item.category, item.appearance, closest)];
 }
 
-async function composeOutfits(turn: Turn, { occasion, day }: Setting): Promise<Outfit[]> {
+async function composeOutfits(turn: Turn, { occasion, day }: Setting, budget?: Money): Promise<Outfit[]> {
   const { closet, topic } = turn;
   const stock = openStock(turn.db);
   const locked = await anchorOf(turn);
@@ -61,7 +61,7 @@ async function composeOutfits(turn: Turn, { occasion, day }: Setting): Promise<O
       favour,
       seed: passed.size,
     });
-    const outfit = await suggestOutfit(closet, stock, brief, { freely: true, budget: budgetOf(turn) });
+    const outfit = await suggestOutfit(closet, stock, brief, { freely: true, budget });
     const [first] = outfits;
     // A further look is worth showing only if it is as good as the first, and not the same clothes again.
     const sameClothes = outfits.some(({ garments }) =>
@@ -78,11 +78,28 @@ async function composeOutfits(turn: Turn, { occasion, day }: Setting): Promise<O
   return outfits;
 }
 
+/** Only looks that cost less than the last one. Leaning on price comes first, since a hard limit spoils more looks. */
+async function cheaperOutfits(turn: Turn, setting: Setting, last: Money): Promise<Outfit[]> {
+  const saves = (outfit: Outfit): boolean =>
+    outfit.look !== null &&
+    costOf(outfit).every(
+      ({ price, currency }) => currency === last.currency && comparePrices(price, last.price) < 0,
+    );
+  for (const budget of [budgetOf(turn), justUnder(last)]) {
+    const outfits = (await composeOutfits(turn, setting, budget)).filter(saves);
+    if (outfits.length > 0) return outfits;
+  }
+  return [];
+}
+
 export async function answerWithLooks(turn: Turn): Promise<Answer> {
   const { say, language, topic } = turn;
   const setting = await settingOf(turn);
-  const outfits = await composeOutfits(turn, setting);
-  const best = outfits[0]!;
+  const outfits = await (turn.cheaper && topic.cost
+    ? cheaperOutfits(turn, setting, topic.cost)
+    : composeOutfits(turn, setting, budgetOf(turn)));
+  const [best] = outfits;
+  if (!best) return { text: say('chat.nothingCheaper'), topic };
   const { occasion, day, placeName, basis, statedWeather } = setting;
 
   const when = new Date(day.date).toLocaleDateString(language, {
@@ -105,18 +122,10 @@ export async function answerWithLooks(turn: Turn): Promise<Answer> {
     best.missing.map(({ type }) => say(`garments.type.${type}`)),
   );
   const [cost] = costOf(best);
-  const saves =
-    !cost ||
-    !topic.cost ||
-    cost.currency !== topic.cost.currency ||
-    comparePrices(cost.price, topic.cost.price) < 0;
+
   const prices = costOf(best).map((each) => formatMoney(each, language));
-  const closing = !best.look
-    ? [say(topic.budget ? 'chat.overBudget' : 'chat.noLook')]
-    : [
-        ...(turn.cheaper && !saves ? [say('chat.nothingCheaper')] : []),
-        cost ? say('chat.toBuy', { price: prices.join(' + ') }) : say('chat.allYours'),
-      ];
+  const priced = cost ? say('chat.toBuy', { price: prices.join(' + ') }) : say('chat.allYours');
+  const closing = best.look ? priced : say(topic.budget ? 'chat.overBudget' : 'chat.noLook');
 
   const looks = outfits.flatMap(({ look }, index) =>
     look ? [{ ...look, name: say('chat.look', { number: (index + 1).toLocaleString(language) }) }] : [],
@@ -125,7 +134,7 @@ export async function answerWithLooks(turn: Turn): Promise<Answer> {
     text: [
       [heading, ...basis],
       reasons,
-      [...(lacking ? [say('reasons.missing', { type: lacking })] : []), ...closing],
+      [...(lacking ? [say('reasons.missing', { type: lacking })] : []), closing],
     ]
       .map((lines) => lines.join('\n'))
       .filter(Boolean)

@@ -1,5 +1,6 @@
 import { type Category, CHAT_LIMITS } from '@outfit/contract';
 import { and, eq, inArray, lt, type SQL } from 'drizzle-orm';
+import { DAY } from '../accounts/time';
 import type { Db } from '../db';
 import { userKey } from '../files/store';
 import { ApiError } from '../http/api-error';
@@ -13,8 +14,6 @@ export interface PhotoItem {
 }
 
 type Storage = Pick<Platform, 'db' | 'files'>;
-
-const DAY_MS = 86_400_000;
 
 const keyOf = (userId: string, id: string): string => userKey(userId, 'chat', `${id}.jpg`);
 const named = (userId: string, ids: string[]): SQL | undefined =>
@@ -83,4 +82,4 @@ export const removePhotos = (storage: Storage, userId: string, ids: string[]): P
   removeWhere(storage, named(userId, ids));
 
 export const removeExpiredPhotos = (storage: Storage, now: Date): Promise<void> =>
-  removeWhere(storage, lt(chatImages.createdAt, new Date(now.getTime() - CHAT_LIMITS.imageDays * DAY_MS)));
+  removeWhere(storage, lt(chatImages.createdAt, new Date(now.getTime() - CHAT_LIMITS.imageDays * DAY)));

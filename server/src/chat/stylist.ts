@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   type ChatQuestion,
+  profileOf,
   type ChatReply,
   garmentLabel,
   localDate,
@@ -11,7 +12,7 @@ import { ApiError } from '../http/api-error';
 import { translatorFor } from '../i18n';
 import { openCloset } from '../outfits/closet';
 import type { Platform } from '../platform';
-import { readRecords, saveRecords } from '../sync';
+import { readRecordsById, saveRecords } from '../sync';
 import type { Forecaster } from '../weather';
 import { answerWithFinds } from './finds-answer';
 import type { LanguageModel } from './language-model';
@@ -49,7 +50,7 @@ async function answer(
   const { platform, forecaster, sentences, languageModel } = stylist;
   const { db } = platform;
   const [closet, oldTopic] = await Promise.all([
-    openCloset(db, key.userId, question.profile),
+    openCloset(db, key.userId, profileOf(question)),
     readTopic(db, key),
   ]);
   const { wearer } = closet;
@@ -77,7 +78,11 @@ async function answer(
   if (pointsAtNothing && (reading.intent === 'buy' || reading.intent === 'goesWith') && !topic.budget)
     return { title, text: say('chat.whichPiece') };
 
-  const cheaper = reading.changes.includes('cheaper');
+  // The last price is no yardstick for another occasion or day.
+  const cheaper =
+    reading.changes.includes('cheaper') &&
+    topic.occasion === oldTopic?.occasion &&
+    topic.date === oldTopic?.date;
   const turn: Turn = {
     db,
     forecaster,
@@ -110,11 +115,9 @@ export async function reply(stylist: Stylist, key: ThreadKey, question: ChatQues
   const id = question.id ?? randomUUID();
   const earlier = question.id && (await findExchange(db, key, id));
   if (earlier) {
-    const stylebooks = earlier.stylebookId ? await readRecords(db, key.userId, 'stylebooks') : [];
-    return {
-      ...messagesOf(earlier)[1],
-      stylebook: stylebooks.find((book) => book.id === earlier.stylebookId),
-    };
+    const { stylebookId } = earlier;
+    const [stylebook] = stylebookId ? await readRecordsById(db, key.userId, 'stylebooks', [stylebookId]) : [];
+    return { ...messagesOf(earlier)[1], stylebook };
   }
 
   const answered = await answer(stylist, key, question);

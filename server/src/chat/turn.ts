@@ -33,5 +33,11 @@ export function budgetOf({ topic: { budget, cost }, closet }: Turn): Money | und
   return budget && { price: budget.amount.toFixed(2), currency };
 }
 
+/** The most that something may cost to be cheaper than this. */
+export const justUnder = ({ price, currency }: Money): Money => ({
+  price: Math.max(0, Number(price) - 0.01).toFixed(2),
+  currency,
+});
+
 export const formatMoney = ({ price, currency }: Money, language: Language): string =>
   Number(price).toLocaleString(language, { style: 'currency', currency });

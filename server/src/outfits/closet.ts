@@ -11,7 +11,7 @@ import {
 } from '@outfit/contract';
 import { readProfile } from '../accounts/profile';
 import type { Db } from '../db';
-import { readRecords, readWardrobe } from '../sync';
+import { readRecords, readRecordsById, readWardrobe } from '../sync';
 import type { Appearance } from '../vision/describe/types';
 import type { Brief, Day, Wearer } from './composer/brief';
 import { type Garment, isOneOf, ownedGarment } from './composer/garment';
@@ -93,12 +93,14 @@ export function closetOf({ wearer = {}, wardrobe, plans = [], stylebooks = [] }:
 }
 
 export async function openCloset(db: Db, userId: string, overrides?: Wearer | null): Promise<Closet> {
-  const [profile, wardrobe, plans, stylebooks] = await Promise.all([
+  const [profile, wardrobe, plans] = await Promise.all([
     readProfile(db, userId),
     readWardrobe(db, userId),
     readRecords(db, userId, 'plans'),
-    readRecords(db, userId, 'stylebooks'),
   ]);
+  // Every chat reply adds a stylebook, and only the planned ones matter here.
+  const planned = plans.flatMap(({ stylebookId }) => stylebookId ?? []);
+  const stylebooks = await readRecordsById(db, userId, 'stylebooks', planned);
   return closetOf({ wearer: { ...profile, ...overrides }, wardrobe, plans, stylebooks });
 }
 

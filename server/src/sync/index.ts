@@ -14,9 +14,9 @@ import { keepOfferPictures, listPictureOwners, readAppearances, sweepPictures } 
 import type { Platform } from '../platform';
 import type { Appearance } from '../vision/describe/types';
 import { mergeRecords } from './merge';
-import { readChanges, readRecords } from './read';
+import { readChanges, readRecords, readRecordsById } from './read';
 
-export { readRecords };
+export { readRecords, readRecordsById };
 
 const sweepUnusedPictures = defineJob('sweep-unused-pictures', { cron: '40 3 * * *' });
 

@@ -1,8 +1,8 @@
 import { type RecordKind, type Records, supersedes, SYNC_LIMITS, withBelievableTime } from '@outfit/contract';
-import { count, inArray, max, sql } from 'drizzle-orm';
+import { count, max, sql } from 'drizzle-orm';
 import type { Db } from '../db';
 import { ApiError } from '../http/api-error';
-import { bodiesWhere, ownedBy } from './read';
+import { bodiesWhere, isAmong, ownedBy } from './read';
 import { records } from './tables';
 
 /** Merges the edits, and returns the version of each record that now stands. */
@@ -17,7 +17,7 @@ export function mergeRecords<Kind extends RecordKind>(
     await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`${kind} ${userId}`}, 0))`);
 
     const ids = edits.map(({ id }) => id);
-    const stored = await bodiesWhere(tx, userId, kind, inArray(records.id, ids));
+    const stored = await bodiesWhere(tx, userId, kind, isAmong(ids));
     const standing = new Map(stored.map((record) => [record.id, record]));
     const changed = new Map<string, Records[Kind]>();
     for (const edit of edits.map((sent) => withBelievableTime(sent))) {

@@ -1,5 +1,5 @@
 import { type RecordKind, type Records, SYNC_LIMITS } from '@outfit/contract';
-import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../db';
 import { records } from './tables';
 
@@ -11,6 +11,8 @@ export interface Changes<Kind extends RecordKind> {
 
 export const ownedBy = (userId: string, kind: RecordKind): SQL | undefined =>
   and(eq(records.userId, userId), eq(records.kind, kind));
+
+export const isAmong = (ids: string[]): SQL => sql`${records.id} = any(${sql.param(ids)}::uuid[])`;
 
 export async function bodiesWhere<Kind extends RecordKind>(
   db: Db,
@@ -32,6 +34,14 @@ export const readRecords = <Kind extends RecordKind>(
   userId: string,
   kind: Kind,
 ): Promise<Records[Kind][]> => bodiesWhere(db, userId, kind, eq(records.deleted, false));
+
+/** Those of these ids that are not deleted. */
+export const readRecordsById = <Kind extends RecordKind>(
+  db: Db,
+  userId: string,
+  kind: Kind,
+  ids: string[],
+): Promise<Records[Kind][]> => bodiesWhere(db, userId, kind, and(eq(records.deleted, false), isAmong(ids)));
 
 /** A record rewritten between the two queries leaves this page and comes with a later one. */
 export async function readChanges<Kind extends RecordKind>(

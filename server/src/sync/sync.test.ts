@@ -59,6 +59,13 @@ describe('merging', () => {
     expect((await pull(one)).records).toEqual([item]);
   });
 
+  test('the most records that one request may hold are all stored', async () => {
+    const user = await server.signIn();
+    const items = Array.from({ length: SYNC_LIMITS.recordsPerCall }, () => anItem());
+    await push(user, ...items);
+    expect((await pull(user)).records.map(({ id }) => id)).toEqual(items.map(({ id }) => id));
+  });
+
   test('one bad record refuses the request, and nothing is saved', async () => {
     const user = await server.signIn();
     const refused = { status: 400, code: 'invalid_request' };
