@@ -1,9 +1,11 @@
 import { getPicture, pictureClothes, pictureScanItem } from '@outfit/contract';
 import type { Feature } from '../feature';
 import { ApiError } from '../http/api-error';
+import { defineJob } from '../jobs';
 import type { Platform } from '../platform';
 import { itemInPhoto } from '../scans/photos';
 import { pictureEachGarment, pictureGarment } from './garments';
+import { renewEmbeddings } from './renewal';
 import { pictureKey } from './store';
 
 export { keepOfferPictures } from './offers';
@@ -11,8 +13,15 @@ export { listPictureOwners, readAppearances, sweepPictures } from './store';
 
 const PHOTOS_PER_MINUTE = 120;
 
+const renewPictures = defineJob('renew-pictures', {
+  cron: '50 * * * *',
+  retries: 0,
+  timeoutSeconds: 23 * 3600,
+});
+
 export function picturesFeature(platform: Platform): Feature {
   return {
+    jobs: [renewPictures.handle((_, stopping) => renewEmbeddings(platform, stopping))],
     routes(api) {
       api.route(getPicture, async ({ userId, params }) => {
         const bytes = await platform.files.get(pictureKey(userId, params.id));

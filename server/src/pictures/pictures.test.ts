@@ -4,7 +4,11 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer, type TestServer, type TestUser } from '../../test/support';
 import { blankPhoto, scanPhoto } from '../../test/support/samples';
 import { userKey } from '../files';
+import { dot } from '../vision/describe/vectors';
 import { isInScraps } from './garments';
+import { renewEmbeddings } from './renewal';
+import { picturesAt, readAppearances } from './store';
+import { pictures } from './tables';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
@@ -44,6 +48,26 @@ test('a photo with no clothing is offered whole, and sending it again stores not
   const keys = [];
   for await (const key of server.platform.files.list(userKey(user.userId))) keys.push(key);
   expect(keys).toHaveLength(2);
+});
+
+test('pictures that an earlier model embedded are embedded again, and a lost one stops nothing', async () => {
+  const { db, files } = server.platform;
+  const user = await server.signIn();
+  const { garments } = await user.call(pictureClothes, { image: await blankPhoto('navy') });
+  const { cropUrl, cutoutUrl, type, color } = garments[0]!;
+  const read = () => readAppearances(db, user.userId, [cropUrl, cutoutUrl]);
+  await db
+    .update(pictures)
+    .set({ embedderId: 'earlier', embedding: new Uint8Array(8) })
+    .where(picturesAt(user.userId, [cropUrl, cutoutUrl]));
+  await files.remove(userKey(user.userId, `${cutoutUrl.slice(1)}.webp`));
+  expect((await read()).size).toBe(0);
+
+  await renewEmbeddings(server.platform, new AbortController().signal);
+  const renewed = await read();
+  expect([...renewed]).toMatchObject([[cropUrl, { type, color }]]);
+  const { embedding } = renewed.get(cropUrl)!;
+  expect(dot(embedding, embedding)).toBeCloseTo(1);
 });
 
 test('a file that is no photo is refused by name', async () => {

@@ -2,6 +2,7 @@ import { getPicture, routePath } from '@outfit/contract';
 import { and, eq, inArray, isNotNull, isNull, lt, type SQL, sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { v5 as uuidFrom } from 'uuid';
+import { DAY } from '../accounts/time';
 import type { Db } from '../db';
 import { userKey } from '../files';
 import type { Platform } from '../platform';
@@ -32,18 +33,23 @@ export const shrink = (picture: Uint8Array): Promise<Buffer> =>
     .webp({ quality: 82, effort: 2 })
     .toBuffer();
 
+/** The columns that hold an appearance. */
+export const describedAs = ({
+  embedding,
+  ...appearance
+}: Appearance): Pick<typeof pictures.$inferInsert, 'appearance' | 'embedding' | 'embedderId'> => ({
+  appearance,
+  embedding: new Uint8Array(Float32Array.from(embedding).buffer),
+  embedderId: EMBEDDER_ID,
+});
+
 /** Returns the picture's path. */
 export async function keepPicture(
   { db, files }: Storage,
   userId: string,
   { webp, seen, id = pictureIdOf(webp) }: { webp: Uint8Array; seen?: Appearance; id?: string },
 ): Promise<string> {
-  const { embedding, ...appearance } = seen ?? {};
-  const described = embedding && {
-    appearance: appearance as Omit<Appearance, 'embedding'>,
-    embedding: new Uint8Array(Float32Array.from(embedding).buffer),
-    embedderId: EMBEDDER_ID,
-  };
+  const described = seen && describedAs(seen);
   await files.put(pictureKey(userId, id), webp);
   try {
     await db
@@ -107,7 +113,7 @@ export async function sweepPictures(
     .set({ unusedSince: now })
     .where(and(own, sql`not ${inUse}`, isNull(pictures.unusedSince)));
 
-  const cutoff = new Date(now.getTime() - UNUSED_DAYS * 86_400_000);
+  const cutoff = new Date(now.getTime() - UNUSED_DAYS * DAY);
   const stale = await db
     .select({ id: pictures.id })
     .from(pictures)

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { setMaxListeners } from 'node:events';
 import { readFile, realpath, stat } from 'node:fs/promises';
 import { dirname, isAbsolute, relative, resolve, sep } from 'node:path';
@@ -11,7 +12,7 @@ import { ShopError } from '../shop-error';
 import type { FeedSettings } from '../types';
 
 export interface FoundPicture {
-  /** Changes when the picture may have: its address, or a file's size and time. */
+  /** Changes when the picture may have: its address and the month, or a file's size and time. */
   stamp: string;
   load(): Promise<Uint8Array | Skip>;
 }
@@ -24,6 +25,13 @@ export interface PictureSource {
 
 const TIMEOUT_MS = 180_000;
 const FAILURES_IN_AN_OUTAGE = 40;
+const REFETCH_MS = 30 * 86_400_000;
+
+/** A shop may replace a picture at its address. Each address has its own day of renewal, to spread the fetching. */
+function stampOfAddress({ href }: URL): string {
+  const offset = hash('md5', href, 'buffer').readUInt32BE() / 2 ** 32;
+  return `${href} ${Math.floor(Date.now() / REFETCH_MS + offset)}`;
+}
 
 function isInside(folder: string, path: string): boolean {
   const way = relative(folder, path);
@@ -94,7 +102,7 @@ export function feedPictures(source: string, settings: FeedSettings, signal: Abo
       if (file) return file;
       const url = webAddressOf(URL.parse(address, feedUrl?.href ?? settings.baseUrl)?.href ?? '');
       return url
-        ? { stamp: url.href, load: () => download(url) }
+        ? { stamp: stampOfAddress(url), load: () => download(url) }
         : { reason: SKIP.pictureMissing, value: reference };
     },
     close: web.close,
