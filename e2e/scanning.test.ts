@@ -16,7 +16,8 @@ const data = process.env.TEST_DATA_DIR ?? '';
 const photoFile = (name: string) => join(data, 'formats/photos', name);
 
 const priceIn = (text: string) => Number(/€([\d.]+)/.exec(text)![1]);
-const namesOf = (controls: Locator) => controls.evaluateAll((all) => all.map((each) => each.ariaLabel ?? ''));
+const namesOf = (controls: Locator) =>
+  controls.evaluateAll((all) => all.map((each) => each.ariaLabel ?? (each as HTMLElement).innerText));
 const offerNames = (page: Page) => namesOf(shown(page, 'offer').getByRole('button', { name: /€/ }));
 const boxNamed = (page: Page, name: RegExp) => page.getByRole('button', { name }).and(shown(page, 'box'));
 

@@ -1,5 +1,5 @@
 import { isWearable, localDate, LOOK_PIECES, Occasion } from '@outfit/contract';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/common/Button';
@@ -47,6 +47,10 @@ export function LookEditorScreen({ navigation, route: { params } }: ScreenProps<
   const pieces = draft.shown.map(({ piece }) => piece);
   const selected = draft.shown.find(({ piece }) => pieceKey(piece) === selectedKey);
   const closeSheet = (): void => setSheet(undefined);
+
+  // A look that is to be built around a piece starts with a suggestion, not with that piece alone.
+  const suggest = useEffectEvent(() => params.lock && pieces.length === 1 && draft.shuffle());
+  useEffect(() => void suggest(), []);
 
   async function save(asCopy: boolean): Promise<void> {
     if (pieces.length < LOOK_PIECES.min) return showToast(t('looks.pieceCount', LOOK_PIECES));

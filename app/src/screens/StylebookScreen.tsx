@@ -53,7 +53,7 @@ export function StylebookScreen({
       }
     >
       <View style={styles.facts}>
-        <Text color="muted">{facts.filter(Boolean).join(' · ')}</Text>
+        <Text color="muted">{facts.filter((fact) => fact && fact !== title).join(' · ')}</Text>
         {weather && <WeatherNote weather={weather} />}
         {looks.length > 1 && (
           <PillGroup>

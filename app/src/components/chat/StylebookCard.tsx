@@ -21,11 +21,10 @@ export function StylebookCard({ id }: { id: string }): ReactElement | null {
   if (!stylebook) return null;
   const { title, date, weather, looks } = stylebook;
   const alone = looks.length === 1;
-  const heading = [title, date && formatDay(date)].filter(Boolean).join(' · ');
   return (
     <Touch
       testID="stylebook-card"
-      label={heading}
+      label={null}
       onPress={() => navigation.navigate('Stylebook', { id })}
       style={[styles.card, alone && styles.line]}
     >
@@ -36,7 +35,12 @@ export function StylebookCard({ id }: { id: string }): ReactElement | null {
       </View>
       <View style={[styles.line, alone && styles.look]}>
         <View style={styles.words}>
-          <Text variant="strong">{heading}</Text>
+          <Text variant="strong">{title}</Text>
+          {date ? (
+            <Text variant="label" color="muted">
+              {formatDay(date)}
+            </Text>
+          ) : null}
           {weather && <WeatherNote weather={weather} />}
         </View>
         <Icon name="chevron-right" color="muted" />

@@ -13,7 +13,7 @@ export interface Marked {
 
 type Mark = Parameters<typeof Badge>[0];
 
-export function useOfferBadges({ offer, lowest }: Marked): Mark[] {
+function useOfferBadges({ offer, lowest }: Marked): Mark[] {
   const { t } = useTranslation();
   const saving = offer.saving && formatMoney({ price: offer.saving, currency: offer.currency });
   const marks: (Mark | false | undefined | '')[] = [

@@ -2,14 +2,13 @@ import type { Offer } from '@outfit/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatMoney } from '../../i18n/format';
 import { openOffer } from '../../services/openOffer';
 import { radius, space, themedStyles } from '../../styles/theme';
 import { IconButton } from '../common/IconButton';
 import { Picture } from '../common/Picture';
 import { Text } from '../common/Text';
 import { Touch } from '../common/Touch';
-import { OfferBadges, useOfferBadges, type Marked } from './OfferBadges';
+import { OfferBadges, type Marked } from './OfferBadges';
 import { OfferPrice } from './OfferPrice';
 
 interface Props extends Marked {
@@ -23,14 +22,9 @@ export const sellerOf = ({ brand, store, sample }: Offer): string =>
 export function OfferRow({ offer, lowest, onPress }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const badges = useOfferBadges({ offer, lowest }).map(({ label }) => label);
   return (
     <View testID="offer" style={styles.row}>
-      <Touch
-        label={[offer.title, sellerOf(offer), formatMoney(offer), ...badges].filter(Boolean).join(', ')}
-        onPress={onPress}
-        style={styles.body}
-      >
+      <Touch label={null} onPress={onPress} style={styles.body}>
         <Picture uri={offer.imageUrl} style={styles.picture} />
         <View style={styles.words}>
           <OfferBadges offer={offer} lowest={lowest} />

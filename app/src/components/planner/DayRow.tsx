@@ -26,21 +26,20 @@ export function DayRow({ date, today, weather, onPressPlan }: Props): ReactEleme
   const navigation = useNavigation();
   const plans = useAppSelector(selectPlansByDate).get(date) ?? [];
   const day = formatDay(date, { weekday: 'long', day: 'numeric', month: 'long' });
-  const addPlan = {
-    label: `${t('planner.addPlan')}: ${day}`,
-    onPress: () => navigation.navigate('PlanForm', { date }),
-  };
+  const weekday = formatDay(date, { weekday: 'short' });
+  const number = formatNumber(Number(date.slice(8)));
+  const addPlan = (): void => navigation.navigate('PlanForm', { date });
 
   return (
     <View testID={`day-${date}`} role="group" aria-label={day} style={styles.row}>
       <View style={styles.date}>
-        <Touch {...addPlan} style={styles.date}>
+        <Touch label={`${t('planner.addPlan')}: ${weekday} ${number}`} onPress={addPlan} style={styles.date}>
           <Text variant="caption" color="muted" centered numberOfLines={1}>
-            {formatDay(date, { weekday: 'short' })}
+            {weekday}
           </Text>
           <View style={[styles.number, date === today && styles.today]}>
             <Text variant="strong" color={date === today ? 'onAccent' : 'text'} centered>
-              {formatNumber(Number(date.slice(8)))}
+              {number}
             </Text>
           </View>
         </Touch>
@@ -51,7 +50,7 @@ export function DayRow({ date, today, weather, onPressPlan }: Props): ReactEleme
           <PlanCard key={plan.id} plan={plan} onPress={onPressPlan} />
         ))}
         {plans.length === 0 && (
-          <Touch {...addPlan} style={styles.empty}>
+          <Touch label={`${t('planner.addPlan')}: ${day}`} onPress={addPlan} style={styles.empty}>
             <Icon name="plus" size={20} color="muted" />
             <Text variant="label" color="muted">
               {t('planner.addPlan')}

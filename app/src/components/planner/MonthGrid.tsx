@@ -35,7 +35,8 @@ function DayCell({ date, today, chosen, onChoose }: Omit<Props, 'month'> & { dat
     <Touch
       testID={`cell-${date}`}
       label={label}
-      aria-selected={date === chosen}
+      role="radio"
+      aria-checked={date === chosen}
       onPress={() => onChoose(date)}
       style={[styles.cell, date === chosen && styles.chosen]}
     >

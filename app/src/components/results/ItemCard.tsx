@@ -42,12 +42,7 @@ export function ItemCard({ item, photo, matching, ownedAlike, onPress }: Props):
     ownedAlike && { label: t('results.ownAlike'), tone: 'soft' as const },
   ].filter((note) => !!note);
   return (
-    <Touch
-      testID="item"
-      label={[name, summary, ...notes.map(({ label }) => label)].join(', ')}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Touch testID="item" label={null} onPress={onPress} style={styles.card}>
       <View style={styles.head}>
         <ItemCrop photo={photo} box={item.box} />
         <View style={styles.words}>

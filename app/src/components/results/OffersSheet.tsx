@@ -9,6 +9,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { currentLanguage } from '../../i18n';
 import { call } from '../../services/api';
 import { selectCurrency } from '../../store/accountSlice';
 import { useAppSelector } from '../../store/hooks';
@@ -48,7 +49,13 @@ export function OffersSheet({ item, photo, matching, ownedAlikeId, onClose }: Pr
   const refined = useRequest(
     useCallback(
       async (signal) =>
-        isRefined ? call(refineOffers, { params: { id, itemId }, body: refinement }, { signal }) : undefined,
+        isRefined
+          ? call(
+              refineOffers,
+              { params: { id, itemId }, body: { ...refinement, language: currentLanguage() } },
+              { signal },
+            )
+          : undefined,
       [id, itemId, isRefined, refinement],
     ),
   );

@@ -55,12 +55,12 @@ export function TrendsStrip(): ReactElement | null {
               style={styles.card}
             >
               <Picture uri={imageUrl} contentFit="cover" style={styles.picture} />
-              <View style={styles.tag}>
-                <Badge label={tag} tone={reason === 'scanned' ? 'accent' : 'soft'} />
-              </View>
               <Text variant="label" numberOfLines={2}>
                 {title}
               </Text>
+              <View style={styles.tag}>
+                <Badge label={tag} tone={reason === 'scanned' ? 'accent' : 'soft'} />
+              </View>
             </Touch>
           );
         })}
