@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { Language, LanguageTag } from './languages';
 import { Currency, Id, Instant, text } from './primitives';
 import { route } from './route';
-import { Color, StyleTag } from './vocabulary';
+import { Color } from './vocabulary';
 
 export const BodyType = z.enum(['rectangle', 'triangle', 'inverted_triangle', 'hourglass', 'oval']);
 export type BodyType = z.infer<typeof BodyType>;
@@ -27,7 +27,8 @@ export const Profile = z.object({
   bodyType: BodyType.nullish(),
   skinTone: SkinTone.nullish(),
   undertone: Undertone.nullish(),
-  styleTags: z.array(StyleTag).max(8).default([]),
+  /** Those of `StyleTag` weigh on looks; any others are only kept. */
+  styleTags: z.array(text(40)).max(30).default([]),
   dislikedColors: z.array(Color).max(20).default([]),
   genderPresentation: z.enum(['feminine', 'masculine', 'neutral']).nullish(),
   city: text(100).nullish(),

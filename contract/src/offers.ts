@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LanguageTag } from './languages';
 import { comparePrices } from './money';
 import { Currency, Id, Instant, Price, text } from './primitives';
 import { route } from './route';
@@ -30,6 +31,8 @@ export type Offer = z.infer<typeof Offer>;
 
 export const Refinement = z.object({
   words: text(200).optional(),
+  /** Of the words; the profile's unless given. */
+  language: LanguageTag.optional(),
   budget: z.object({ price: Price, currency: Currency }).optional(),
   department: Department.optional(),
   shopId: text(100).optional(),

@@ -49,6 +49,11 @@ describe('the profile', () => {
     expect(await user.call(putProfile, { body: { language: tag } })).toMatchObject({ language });
   });
 
+  test('keeps style tags that the app does not offer', async () => {
+    const body = { styleTags: ['classic', 'smart casual'] };
+    expect(await (await server.signIn()).call(putProfile, { body })).toMatchObject(body);
+  });
+
   test('a clock far in the future cannot pin it', async () => {
     const user = await server.signIn();
     await user.call(putProfile, { body: { city: 'Oslo', updatedAt: '2099-01-01T00:00:00Z' } });

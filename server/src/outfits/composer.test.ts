@@ -80,7 +80,7 @@ test.each([
 test.each<[Wearer, Wearer, string]>([
   [{ skinTone: 'deep', undertone: 'warm' }, { skinTone: 'deep', undertone: 'cool' }, 'reasons.palette'],
   [{ skinTone: 'fair', undertone: 'warm' }, { skinTone: 'fair', undertone: 'cool' }, 'reasons.palette'],
-  [{ styleTags: ['romantic'] }, { styleTags: ['classic'] }, 'reasons.style'],
+  [{ styleTags: ['Romantic', 'cottagecore'] }, { styleTags: ['classic'] }, 'reasons.style'],
   [{ heightCm: 155 }, { heightCm: 185 }, 'reasons.longLine'],
   [{ bodyType: 'inverted_triangle' }, { bodyType: 'triangle' }, 'reasons.darkerTop'],
 ])('%j is dressed otherwise than %j, and is told why', async (one, other, reason) => {

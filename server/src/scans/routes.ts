@@ -80,12 +80,12 @@ export function scanRoutes(api: Api, platform: Platform, web: Web): void {
     refineOffers,
     async ({ userId, params: { id, itemId }, body }) => {
       const item = await findItem(db, userId, id, itemId);
-      const offers = await refineItem(
-        { db, embedText: vision.embedText },
-        item,
-        body,
-        await readShopper(db, userId),
-      );
+      const shopper = await readShopper(db, userId);
+      const language = body.language ?? shopper.language;
+      const offers = await refineItem({ db, embedText: vision.embedText }, item, body, {
+        ...shopper,
+        language,
+      });
       return { offers: offers.map((offer) => ({ ...offer, detectedItemId: itemId })) };
     },
     MODEL_CALLS,

@@ -180,6 +180,11 @@ test('a box can be drawn, relabelled, moved and removed, starting from "no cloth
 
   const budget = { price: '0.01', currency: moved.offers[0]!.currency };
   expect(await user.call(refineOffers, { params, body: { budget } })).toEqual({ offers: [] });
+  const refined = (words: string, language?: string) =>
+    user.call(refineOffers, { params, body: { words, language } });
+
+  expect(await refined('schwarz', 'de')).toEqual(await refined('black'));
+  expect(await refined('schwarz')).not.toEqual(await refined('black'));
   const crop = await user.send(getScanItemPicture, { params, query: { style: 'crop' } });
   expect(await sharp(await crop.arrayBuffer()).metadata()).toMatchObject({ width: 80, height: 120 });
 

@@ -7,7 +7,7 @@ import { Pill, PillGroup } from '../common/Pill';
 import { Text } from '../common/Text';
 
 interface Props {
-  selected: readonly StyleTag[];
+  selected: readonly string[];
   onPick(tag: StyleTag): void;
 }
 

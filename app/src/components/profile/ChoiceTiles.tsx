@@ -8,7 +8,7 @@ import { Touch } from '../common/Touch';
 interface Props<Value> {
   options: readonly Value[];
   /** A list where several can be on together. */
-  selected: Value[] | Value | null | undefined;
+  selected: string[] | Value | null | undefined;
   columns: number;
   label(value: Value): string;
   picture(value: Value): ReactNode;

@@ -4,7 +4,7 @@ import { type Brief, expectsRain } from './brief';
 import { isNeutral } from './compatibility';
 import { figureRules } from './figure';
 import { coreOf, type Garment } from './garment';
-import { styleAffinity } from './styles';
+import { knownStylesOf, styleAffinity } from './styles';
 import { isNearFace, isWrongForOccasion, isWrongForWeather, paletteOf } from './suitability';
 
 const LONG_UNWORN_DAYS = 21;
@@ -31,7 +31,7 @@ function colorReasons(look: readonly Garment[], brief: Brief): Reason[] {
 }
 
 function styleReasons(look: readonly Garment[], { wearer }: Brief): Reason[] {
-  const [closest] = (wearer.styleTags ?? [])
+  const [closest] = knownStylesOf(wearer)
     .map((tag) => ({ tag, total: look.reduce((sum, garment) => sum + styleAffinity(garment, tag), 0) }))
     .sort((a, b) => b.total - a.total);
   return closest && closest.total >= 0.7

@@ -1,4 +1,5 @@
-import type { Color, GarmentType, Pattern, StyleTag } from '@outfit/contract';
+import { type Color, type GarmentType, type Pattern, StyleTag } from '@outfit/contract';
+import type { Wearer } from './brief';
 import { type Garment, isOneOf } from './garment';
 
 interface Style {
@@ -47,6 +48,9 @@ const STYLES: Record<StyleTag, Style> = {
 };
 
 export type Styled = Pick<Garment, 'type' | 'color' | 'pattern'>;
+
+export const knownStylesOf = ({ styleTags = [] }: Wearer): StyleTag[] =>
+  StyleTag.options.filter((known) => styleTags.some((tag) => tag.toLowerCase() === known));
 
 /** From 0 to 1: how much a piece belongs to a style. */
 export function styleAffinity(garment: Styled, tag: StyleTag): number {

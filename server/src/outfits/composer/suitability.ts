@@ -2,7 +2,7 @@ import { type Category, type Color, paletteFor } from '@outfit/contract';
 import { type Brief, expectsRain, feltTempC } from './brief';
 import { DRESS_CODES } from './dress-codes';
 import { type Garment, isOneOf } from './garment';
-import { styleAffinity } from './styles';
+import { knownStylesOf, styleAffinity } from './styles';
 
 type Range = [coldest: number, hottest: number];
 const ANY: Range = [-99, 99];
@@ -107,11 +107,12 @@ function chance({ id }: Garment, { seed, day }: Brief): number {
 export function suitability(brief: Brief): (garment: Garment) => number {
   const { wearer, wishes, day } = brief;
   const palette = paletteOf(brief);
+  const styles = knownStylesOf(wearer);
   const { prefer } = DRESS_CODES[brief.occasion];
 
   return (garment) => {
     const rested = Math.min(1, (brief.daysFromWear.get(garment.id) ?? REST_DAYS) / REST_DAYS);
-    const style = Math.max(0, ...(wearer.styleTags ?? []).map((tag) => styleAffinity(garment, tag)));
+    const style = Math.max(0, ...styles.map((tag) => styleAffinity(garment, tag)));
     const rainproof = isOneOf(garment, ['trench_coat', 'parka', 'boots', 'ankle_boots']);
     const terms: [weight: number, amount: number | boolean][] = [
       [-6, isUnsuitable(garment, brief)],

@@ -160,7 +160,7 @@ test('reads a product group from the pages of a sitemap, and not the products th
     offers: { price: '140.000', priceCurrency: 'EUR', availability: `https://schema.org/${availability}` },
   });
   const group = {
-    '@type': 'ProductGroup',
+    '@type': 'ProductGroup ',
     name: 'Wool coat',
     image: [{ url: '/coat.png' }],
     brand: { name: 'Acme' },

@@ -17,7 +17,7 @@ function textOf(value: unknown, ...keys: string[]): string | undefined {
 }
 
 const isA = (node: Node, type: RegExp): boolean =>
-  [node['@type']].flat().some((name) => typeof name === 'string' && type.test(name));
+  [node['@type']].flat().some((name) => typeof name === 'string' && type.test(name.trim()));
 
 const gtinOf = (node: Node): string | undefined =>
   textOf(node.gtin ?? node.gtin13 ?? node.gtin14 ?? node.gtin12 ?? node.gtin8);
