@@ -3,7 +3,7 @@ import type { Appearance } from '../vision/describe/types';
 import type { Ranked } from './ranking';
 import type { Neighbour } from './search';
 
-const LEAST_COSINE = 0.6;
+const LEAST_COSINE = 0.62;
 const MOST_COLOR_DISTANCE = 8;
 const LEAD_OVER_OTHER_DESIGNS = { similarity: 0.06, cosine: 0.06 };
 const LEAD_OVER_OTHER_COLORS = 0.02;
