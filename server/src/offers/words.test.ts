@@ -1,4 +1,4 @@
-import { COLORS, GARMENT_TYPES, type Language } from '@outfit/contract';
+import { COLORS, GARMENT_TYPES, type Language, LANGUAGES } from '@outfit/contract';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { translatorFor } from '../i18n';
@@ -35,14 +35,25 @@ it('reads Arabic, with its joined words, and English beside it', async () => {
   expect(await read('green', 'ar')).toBe('green');
 });
 
-it.each(['en', 'ar'] as const)(
-  'knows every colour and type by the name that the app shows in %s',
-  async (language) => {
-    const t = await translatorFor(language);
-    for (const color of COLORS) expect(await read(t(`garments.color.${color}`), language)).toBe(color);
-    for (const type of GARMENT_TYPES) expect(await read(t(`garments.type.${type}`), language)).toBe(type);
-  },
-);
+it.each([
+  ['ja', 'ストライプなし', '-striped'],
+  ['ja', 'ストライプではなく緑', 'green -striped'],
+  ['ko', '스트라이프 말고 초록색', 'green -striped'],
+  ['tr', 'yeşil olsun ama çizgili olmasın', 'green -striped'],
+  ['tr', 'yeşil kapüşon olmasın', 'green -"kapüşon"'],
+  ['hi', 'धारीदार नहीं चाहिए, हरा', 'green -striped'],
+  ['hi', 'बिना धारीदार', '-striped'],
+  ['hu', 'zöld de nem csíkos', 'green -striped'],
+  ['hu', 'zöld, kapucni nélkül', 'green -"kapucni"'],
+] as const)('knows on which side of "not" %s puts what it rules out: %s', async (language, text, meaning) => {
+  expect(await read(text, language)).toBe(meaning);
+});
+
+it.each(LANGUAGES)('knows every colour and type by the name that the app shows in %s', async (language) => {
+  const t = await translatorFor(language);
+  for (const color of COLORS) expect.soft(await read(t(`garments.color.${color}`), language)).toBe(color);
+  for (const type of GARMENT_TYPES) expect.soft(await read(t(`garments.type.${type}`), language)).toBe(type);
+});
 
 it('still finds a colour after any other text', async () => {
   await fc.assert(

@@ -22,6 +22,8 @@ interface Names {
 type Term = { [Kind in keyof Names]: { kind: Kind; name: Names[Kind] } }[keyof Names];
 type Meaning = Term | { kind: 'not' } | { kind: 'filler' };
 
+type Token = Term | { kind: 'not' } | { kind: 'text'; word: string };
+
 export interface Wish {
   wanted: Term[];
   unwanted: Term[];
@@ -101,6 +103,26 @@ async function phrasesOf(language: Language): Promise<Phrase[]> {
   return knownPhrases.get(language)!;
 }
 
+/** In these, "not" follows what it rules out. */
+const NEGATION_FOLLOWS: Language[] = ['ja', 'ko', 'tr', 'bn', 'ta'];
+
+/** What each "not" rules out: the nearest term, with any unknown words on the way to it. */
+function negatedIn(clause: Token[], language: Language): Token[] {
+  return clause.flatMap(({ kind }, at) => {
+    if (kind !== 'not') return [];
+    const looksBack = at > 0 && (at === clause.length - 1 || NEGATION_FOLLOWS.includes(language));
+    const near = looksBack ? clause.slice(0, at).reverse() : clause.slice(at + 1);
+    const end = near.findIndex((token) => token.kind !== 'text');
+    // Looking back, unknown words are all that is ruled out: "green sleeves not" still wants green.
+    const reach = end < 0 ? near : near.slice(0, looksBack ? Math.max(1, end) : end + 1);
+    return looksBack ? reach.reverse() : reach;
+  });
+}
+
+const termsOf = (tokens: Token[]): Term[] => tokens.filter((token) => 'name' in token);
+const textOf = (tokens: Token[]): string =>
+  tokens.flatMap((token) => (token.kind === 'text' ? token.word : [])).join(' ');
+
 /** Reads words such as "in green, longer, no stripes", in the user's language or in English. */
 export async function readWish(text: string, language: Language): Promise<Wish> {
   const [own, english] = await Promise.all([phrasesOf(language), phrasesOf('en')]);
@@ -113,22 +135,25 @@ export async function readWish(text: string, language: Language): Promise<Wish> 
       ),
     );
 
-  const terms = { wanted: [] as Term[], unwanted: [] as Term[] };
-  const others = { wanted: [] as string[], unwanted: [] as string[] };
-  let side: keyof typeof terms = 'wanted';
+  const clauses: Token[][] = [[]];
   for (let at = 0; at < words.length;) {
     const phrase =
       phraseAt(at, own, false) ?? phraseAt(at, english, false) ?? phraseAt(at, own, language !== 'en');
-    if (words[at] === ',') side = 'wanted';
-    else if (!phrase) others[side].push(words[at]!);
-    else if (phrase.meaning.kind === 'not') side = 'unwanted';
-    else if (phrase.meaning.kind !== 'filler') {
-      terms[side].push(phrase.meaning);
-      side = 'wanted';
-    }
+    if (words[at] === ',') clauses.push([]);
+    else if (!phrase) clauses.at(-1)!.push({ kind: 'text', word: words[at]! });
+    else if (phrase.meaning.kind !== 'filler') clauses.at(-1)!.push({ ...phrase.meaning });
     at += phrase?.words.length ?? 1;
   }
-  return { ...terms, wantedText: others.wanted.join(' '), unwantedText: others.unwanted.join(' ') };
+
+  const tokens = clauses.flat();
+  const negated = new Set(clauses.flatMap((clause) => negatedIn(clause, language)));
+  const wanted = tokens.filter((token) => !negated.has(token));
+  return {
+    wanted: termsOf(wanted),
+    unwanted: termsOf([...negated]),
+    wantedText: textOf(wanted),
+    unwantedText: textOf([...negated]),
+  };
 }
 
 export function namesOf<Kind extends keyof Names>(terms: Term[], kind: Kind): Names[Kind][] {
