@@ -1,6 +1,6 @@
 import { encoderLayers, type EncoderLayout } from './encoder';
 import type { Graph, Value } from './graph';
-import { layerNorm, patchTokens, readLinear, standardize } from './layers';
+import { patchTokens, readLinear, standardize } from './layers';
 import type { Weights } from './safetensors';
 
 const WIDTH = 384;
@@ -40,8 +40,4 @@ export function dinov2Layers(graph: Graph, pixels: Value, weights: Weights, coun
     axis: 1,
   });
   return encoderLayers(graph, tokens, weights, LAYOUT, count);
-}
-
-export function dinov2FinalNorm(graph: Graph, tokens: Value, weights: Weights): Value {
-  return layerNorm(graph, tokens, weights, 'layernorm', LAYOUT.epsilon);
 }
