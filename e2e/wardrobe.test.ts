@@ -41,7 +41,7 @@ test('an item from an offer, marked as owned, is so after a restart and on a sec
   await openTab(phone, 'Wardrobe');
   await choose(phone, 'Looks');
   await press(phone, 'Monday best');
-  await press(phone, /^Wool coat/);
+  await press(phone, /Wool coat/);
   await press(phone, 'Add to wardrobe');
   await press(phone, 'In your wardrobe');
   await phone.getByRole('radio', { name: 'Wishlist', checked: true }).waitFor();
