@@ -171,7 +171,7 @@ test('a user exports their data, then deletes the account from the server and bo
   expect((await app.server.signIn(user.email)).userId).not.toBe(user.userId);
 });
 
-test('check 12: a device set to Arabic starts in Arabic, mirrored; a chosen language overrules it', async () => {
+test('a device set to Arabic starts in Arabic, mirrored; a chosen language overrules it', async () => {
   const page = await app.open(await app.newUser(), { locale: 'ar-EG' });
   const firstTabIsRightmost = async () => {
     const [first, last] = [page.getByRole('tab').first(), page.getByRole('tab').last()];

@@ -23,7 +23,7 @@ async function send(text: string) {
   await press(page, 'Send');
 }
 
-test("check 7: a question about tomorrow gets a stylebook card with tomorrow's temperature", async () => {
+test("a question about tomorrow gets a stylebook card with tomorrow's temperature", async () => {
   await openTab(page, 'Chat');
   await send('What to wear to a meeting tomorrow?');
   const card = page.getByTestId('stylebook-card');

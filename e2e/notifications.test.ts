@@ -28,7 +28,7 @@ async function wake(page: Page) {
   return (await fetched).json();
 }
 
-test('check 10: a trend notice appears and opens its products, but not with Trends off', async () => {
+test('a trend notice appears and opens its products, but not with Trends off', async () => {
   const user = await app.newUser();
   const page = await app.open(user);
   const notice = page.getByRole('button', { name: 'Trends, Navy blazer' });
@@ -74,7 +74,7 @@ test('"Scan ready" is shown for a scan that ended out of sight, and not for one 
   await page.context().close();
 });
 
-test('check 11: with permission denied, Notification Settings shows the banner and its button', async () => {
+test('with permission denied, Notification Settings shows the banner and its button', async () => {
   // An empty list denies every permission.
   const page = await app.open(await app.newUser(), { permissions: [] });
   await openNotificationSettings(page);
