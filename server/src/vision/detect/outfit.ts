@@ -8,7 +8,8 @@ import { heatmapOf, maskOf, regionsOf, type Heatmap, type Region } from './regio
 export type Piece = Omit<FoundItem, 'person'>;
 
 const LEAST_PRESENCE = 0.15;
-const LEAST_CONFIDENCE = 0.2;
+/** A doubtful accessory is usually a collar or a cuff. */
+const LEAST_CONFIDENCE = { accessory: 0.25, other: 0.2 };
 /** A dress and separates are rival readings of the same cloth; one that trails by this much is dropped. */
 const CLEAR_LEAD = 0.5;
 /** A region this much smaller than its item's main one is a speck. */
@@ -68,7 +69,8 @@ function pieceOf(heatmap: Heatmap, part: Part, presence: number): Piece[] {
   const steadiness = (overlap(box, boxOf(above(level / 2))) + overlap(box, boxOf(above(level + 0.25)))) / 2;
   const confidence =
     presence * Math.min(1, core.mass / core.cells) * steadiness ** (category === 'accessory' ? 1 : 0.3);
-  return confidence < LEAST_CONFIDENCE ? [] : [{ category, box, confidence, mask: maskOf(heatmap, box) }];
+  const least = category === 'accessory' ? LEAST_CONFIDENCE.accessory : LEAST_CONFIDENCE.other;
+  return confidence < least ? [] : [{ category, box, confidence, mask: maskOf(heatmap, box) }];
 }
 
 /** The items that one person wears. */
