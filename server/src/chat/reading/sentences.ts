@@ -62,7 +62,10 @@ export function openSentenceModel({ modelsDir, onProgress, onError }: Options): 
       );
     },
     async close() {
-      await worker?.terminate();
+      if (!worker) return;
+      const ended = new Promise((resolve) => worker!.once('exit', resolve));
+      worker.postMessage('stop');
+      await ended;
     },
   };
 }

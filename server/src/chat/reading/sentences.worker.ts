@@ -10,6 +10,9 @@ type Examples = Record<'occasions' | 'statements' | 'others', Record<string, str
 
 const post = (message: WorkerMessage): void => parentPort!.postMessage(message);
 
+// Ending a thread from outside, in the middle of native code, aborts the whole process. Between messages is safe.
+parentPort!.on('message', (message: unknown) => message === 'stop' && process.exit());
+
 const store = modelStore({
   dir: workerData as string | undefined,
   report: (line) => post({ progress: line }),
