@@ -62,7 +62,8 @@ describe.skipIf(!process.env.TEST_DATABASE_URL)('on PostgreSQL and S3', () => {
     env = { ...storage.env, S3_URL: s3.url };
     const path = join(env.DATA_DIR, 'backup.tgz');
     const { user, photo, scan, wardrobe } = await backUpEmbeddedServer(path);
-    expect(await runProgram(['restore', path], env)).toMatchObject({ code: 0 });
+    const restored = await runProgram(['restore', path], env);
+    expect(restored.code, restored.stderr).toBe(0);
 
     workers = await Promise.all([1, 2].map(() => started(startProgram(['worker'], env))));
     const apis = await Promise.all([1, 2].map(() => started(startServer(env, ['--no-jobs']))));

@@ -1,8 +1,20 @@
+import pRetry from 'p-retry';
 import { S3mini } from 's3mini';
 import { fetch } from 'undici';
 import { checkedKey, type FileStore } from './store';
 
 const PAGE_SIZE = 1000;
+
+/** S3 asks its clients to repeat a request that it answers with 5xx. Each of ours is safe to repeat. */
+const fetchPatiently: typeof fetch = (address, request) =>
+  pRetry(
+    async () => {
+      const response = await fetch(address, request);
+      if (response.status >= 500) throw new Error(`S3 answered ${response.status}: ${await response.text()}`);
+      return response;
+    },
+    { retries: 4, minTimeout: 200, randomize: true, signal: request?.signal ?? undefined },
+  );
 
 /** `address` is `https://KEY:SECRET@HOST/BUCKET`, with `?region=` where the store needs one. */
 export async function openS3Store(address: string): Promise<FileStore> {
@@ -14,7 +26,7 @@ export async function openS3Store(address: string): Promise<FileStore> {
     region: url.searchParams.get('region') ?? 'us-east-1',
     requestAbortTimeout: 30_000,
     // Once undici is loaded, Node 20's own fetch fails on requests that state their length.
-    fetch: fetch as typeof globalThis.fetch,
+    fetch: fetchPatiently as typeof globalThis.fetch,
   });
   try {
     if (!(await s3.bucketExists())) await s3.createBucket();

@@ -113,7 +113,12 @@ export async function startS3(): Promise<LocalService> {
     {
       cwd: folder,
       stdio: 'ignore',
-      env: { AWS_ACCESS_KEY_ID: credentials.accessKeyId, AWS_SECRET_ACCESS_KEY: credentials.secretAccessKey },
+      env: {
+        AWS_ACCESS_KEY_ID: credentials.accessKeyId,
+        AWS_SECRET_ACCESS_KEY: credentials.secretAccessKey,
+        // One volume for a bucket: by default it would still be adding six more when the tests begin.
+        WEED_MASTER_VOLUME_GROWTH_COPY_1: '1',
+      },
     },
   );
   const exited = once(weed, 'exit');
