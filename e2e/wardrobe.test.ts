@@ -87,7 +87,7 @@ test('search, wear figures, and a deletion made offline that says what it affect
   await seeText(page, 'Discard your changes?');
   await press(page, 'Cancel');
   await press(page, 'Delete');
-  await seeText(page, /Looks that will change: 1\s+Plans that will change: 2/);
+  await seeText(page, /1 look will change\s+2 plans will change/);
   await press(page, 'Delete');
   await seeText(page, 'Nothing found');
   await press(page, 'Undo');
@@ -130,7 +130,7 @@ test.skipIf(!photos)('photos of clothes become a wardrobe, and then a planned we
     files[0]!,
   ]);
   await seeText(page, 'Tick what to add');
-  await seeText(page, 'Photos that failed: 1');
+  await seeText(page, '1 photo couldn’t be read');
   await seeText(page, 'Already added');
   await press(page, /^Add to wardrobe/);
   await press(page, 'Fill my week');

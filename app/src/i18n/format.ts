@@ -12,6 +12,12 @@ function formatLocale(): string {
 export const formatNumber = (value: number, options?: Intl.NumberFormatOptions): string =>
   value.toLocaleString(formatLocale(), options);
 
+/** The values of a string with plural forms: `count` picks the form, and `number` is shown. */
+export const counted = (count: number): { count: number; number: string } => ({
+  count,
+  number: formatNumber(count),
+});
+
 export const formatMoney = ({ price, currency }: Money): string =>
   formatNumber(Number(price), { style: 'currency', currency });
 

@@ -13,7 +13,7 @@ import { CandidateCard, CAPTION_HEIGHT } from '../components/wardrobe/CandidateC
 import { CandidateSheet } from '../components/wardrobe/CandidateSheet';
 import { pickClothesPhotos } from '../components/wardrobe/useAddClothes';
 import { useClothesIntake } from '../components/wardrobe/useClothesIntake';
-import { formatNumber } from '../i18n/format';
+import { counted, formatNumber } from '../i18n/format';
 import type { ScreenProps } from '../navigation/types';
 import { errorKey } from '../services/api';
 import { showToast } from '../services/prompts';
@@ -103,7 +103,7 @@ export function AddClothesScreen({ navigation, route }: ScreenProps<'AddClothes'
           <Notice
             icon="alert-circle-outline"
             message={[
-              t('wardrobe.photosFailed', { number: formatNumber(failures.length) }),
+              t('wardrobe.photosFailed', counted(failures.length)),
               ...new Set(failures.map(({ error }) => t(errorKey(error)))),
             ].join('\n')}
           >

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatNumber } from '../../i18n/format';
+import { counted } from '../../i18n/format';
 import { radius, space, themedStyles } from '../../styles/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -43,7 +43,7 @@ export function SelectionBar({ selection, onDelete, children }: BarProps): React
     <View role="toolbar" style={styles.bar}>
       <IconButton icon="close" label={t('common.cancel')} onPress={selection.end} />
       <Text variant="strong" aria-live="polite" style={styles.count}>
-        {t('common.selected', { number: formatNumber(selection.ids.length) })}
+        {t('common.selected', counted(selection.ids.length))}
       </Text>
       {children}
       <IconButton

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { formatInstant, formatNumber } from '../../i18n/format';
+import { counted, formatInstant } from '../../i18n/format';
 import { thumbnailPath } from '../../store/scans/persistence';
 import type { ScanEntry } from '../../store/scans/slice';
 import { radius, space, themedStyles, useColors } from '../../styles/theme';
@@ -31,9 +31,7 @@ export function ScanCard({ scan, width, selection }: Props): ReactElement {
   const uri = useScanPhoto(scan, thumbnailPath);
   const { id, status } = scan;
   const state =
-    status === 'done'
-      ? t('scan.pieces', { number: formatNumber(scan.itemCount ?? 0) })
-      : t(`scan.status.${status}`);
+    status === 'done' ? t('scan.pieces', counted(scan.itemCount ?? 0)) : t(`scan.status.${status}`);
   const date = formatInstant(scan.createdAt);
   const selected = selection?.active ? selection.ids.includes(id) : undefined;
   return (

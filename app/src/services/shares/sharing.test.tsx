@@ -72,7 +72,7 @@ test('a share that opens the app shows Share Landing, then Results, and is not s
   expect(resized).toHaveBeenCalledWith({ width: 1536, height: 2048 });
 
   await restart();
-  await see('Pieces: 1');
+  await see('1 piece');
   expect(server.uploads).toHaveLength(1);
   expect(sent()).toMatchObject([{ source: 'share' }]);
 });
@@ -122,7 +122,7 @@ test('a share while signed out outlasts a restart, and is scanned once after sig
   await act(() => setSession(SESSION));
   await see('Results');
   await restart();
-  await see('Pieces: 1');
+  await see('1 piece');
   expect(server.uploads).toHaveLength(1);
 });
 
@@ -138,6 +138,6 @@ test('in airplane mode a photo stays queued past the time limit and a restart, a
   expect(server.uploads).toEqual([]);
 
   setConnected(true);
-  await see('Pieces: 1');
+  await see('1 piece');
   expect(sent()).toMatchObject([{ source: 'camera' }]);
 });

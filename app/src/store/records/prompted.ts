@@ -1,6 +1,6 @@
 import type { AppThunk, RootState } from '..';
 import { i18n } from '../../i18n';
-import { formatNumber } from '../../i18n/format';
+import { counted } from '../../i18n/format';
 import { confirm, showToast } from '../../services/prompts';
 import { selectUserId } from '../deviceSlice';
 import { type Drafts, editRecords } from './edits';
@@ -24,8 +24,8 @@ export const deleteWithUndo =
   async (dispatch, getState) => {
     const { looks, plans } = removalIn(getState());
     const affected = [
-      looks > 0 && i18n.t('wardrobe.looksAffected', { number: formatNumber(looks) }),
-      plans > 0 && i18n.t('wardrobe.plansAffected', { number: formatNumber(plans) }),
+      looks > 0 && i18n.t('wardrobe.looksAffected', counted(looks)),
+      plans > 0 && i18n.t('wardrobe.plansAffected', counted(plans)),
     ].filter(Boolean);
     const question = {
       title: i18n.t('wardrobe.deleteInUse'),
