@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Language, LanguageTag } from './languages';
-import { Currency, Id, Instant, text } from './primitives';
+import { Currency, Id, Instant, OWNER, text } from './primitives';
 import { route } from './route';
 import { Color } from './vocabulary';
 
@@ -127,7 +127,7 @@ export const endSession = route({
   body: RefreshToken,
 });
 
-const OwnedProfile = Profile.extend({ userId: Id });
+const OwnedProfile = Profile.extend(OWNER);
 
 export const getProfile = route({
   method: 'GET',

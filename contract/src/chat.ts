@@ -3,12 +3,12 @@ import { Profile } from './accounts';
 import { LanguageTag } from './languages';
 import { Offer } from './offers';
 import { Whereabouts } from './outfits';
-import { CalendarDate, Id, IdParams, Instant, text } from './primitives';
+import { CalendarDate, Id, IdParams, Instant, OWNER, text } from './primitives';
 import { Stylebook, Weather } from './records';
 import { route } from './route';
 import { Category, Season } from './vocabulary';
 
-export const CHAT_LIMITS = { textLength: 2000, imageDays: 30 } as const;
+export const CHAT_LIMITS = { textLength: 2000, bytes: 8 * 2 ** 20, imageDays: 30 } as const;
 
 export const ChatThread = z.object({ id: Id, title: z.string(), updatedAt: Instant });
 export type ChatThread = z.infer<typeof ChatThread>;
@@ -46,13 +46,17 @@ export const ChatQuestion = Whereabouts.extend({
   id: Id.optional(),
   text: text(CHAT_LIMITS.textLength).default(''),
   imageId: Id.nullish(),
+  image: z
+    .string()
+    .nullish()
+    .describe('A photo of up to 6 MB, in base64 or as a data URL, in place of `imageId`'),
   /** Today, where the user is. */
   date: CalendarDate.optional(),
   /** Both stand in only where the server knows no better. */
   season: Season.nullish(),
   weather: Weather.nullish(),
   profile: ProfileFields.nullish(),
-}).refine(({ text, imageId }) => text.trim() || imageId, 'Send a text, an image or both');
+}).refine(({ text, imageId, image }) => text.trim() || imageId || image, 'Send a text, an image or both');
 export type ChatQuestion = z.infer<typeof ChatQuestion>;
 
 /** What overrides the stored profile: its fields beside the text, or under `profile`. A `city` there is only the question's place. */
@@ -61,7 +65,7 @@ export const profileOf = (question: ChatQuestion): z.infer<typeof ProfileFields>
   ...question.profile,
 });
 
-export const ChatReply = ChatMessage.extend({ stylebook: Stylebook.optional() });
+export const ChatReply = ChatMessage.extend({ stylebook: Stylebook.extend(OWNER).optional() });
 export type ChatReply = z.infer<typeof ChatReply>;
 
 export const sendChatMessage = route({
@@ -85,7 +89,7 @@ export const listChatThreads = route({
   method: 'GET',
   path: '/chat/threads',
   summary: 'The latest 500 threads, newest first',
-  response: z.object({ threads: z.array(ChatThread) }),
+  response: z.object({ threads: z.array(ChatThread.extend(OWNER)) }),
 });
 
 export const deleteChatThread = route({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { type Language, LanguageTag } from './languages';
-import { Id, IdParams, Instant } from './primitives';
+import { Id, IdParams, Instant, OWNER } from './primitives';
 import { route } from './route';
 import { TrendId, trendTitle } from './trends';
 import type { Translate } from './wording';
@@ -47,7 +47,7 @@ export function wordNews(news: News, t: Translate, language: Language): Notifica
   };
 }
 
-const OwnedPrefs = NotificationPrefs.extend({ userId: Id });
+const OwnedPrefs = NotificationPrefs.extend(OWNER);
 
 export const getNotificationPrefs = route({
   method: 'GET',

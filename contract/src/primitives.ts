@@ -3,6 +3,9 @@ import { z } from 'zod';
 export const Id = z.guid().toLowerCase();
 export const IdParams = z.object({ id: Id });
 
+/** Answers name a thing's owner; in a request the access token does. */
+export const OWNER = { userId: Id };
+
 export const Instant = z.iso.datetime({ offset: true });
 
 /** A day on the calendar, the same in every time zone. */

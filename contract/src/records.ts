@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Offer } from './offers';
-import { CalendarDate, Currency, Id, Instant, Price, text } from './primitives';
+import { CalendarDate, Currency, Id, Instant, OWNER, Price, text } from './primitives';
 import { route } from './route';
 import { Category, GarmentType, Occasion, Pattern, Season } from './vocabulary';
 
@@ -114,7 +114,7 @@ export const SYNC_LIMITS = {
   recordsPerKind: 50_000,
 } as const;
 
-const syncRoutesOf = <Schema extends z.ZodType>(path: string, record: Schema) => ({
+const syncRoutesOf = <Shape extends z.ZodRawShape>(path: string, record: z.ZodObject<Shape>) => ({
   pull: route({
     method: 'GET',
     path,
@@ -126,14 +126,14 @@ const syncRoutesOf = <Schema extends z.ZodType>(path: string, record: Schema) =>
         .optional(),
       limit: z.coerce.number().int().min(1).max(SYNC_LIMITS.recordsPerCall).optional(),
     }),
-    response: z.object({ records: z.array(record), cursor: z.string(), more: z.boolean() }),
+    response: z.object({ records: z.array(record.extend(OWNER)), cursor: z.string(), more: z.boolean() }),
   }),
   push: route({
     method: 'PUT',
     path,
     summary: 'Merge records one by one; answers with the version of each that now stands',
     body: z.object({ records: z.array(record).max(SYNC_LIMITS.recordsPerCall) }),
-    response: z.object({ records: z.array(record) }),
+    response: z.object({ records: z.array(record.extend(OWNER)) }),
   }),
 });
 

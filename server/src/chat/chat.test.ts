@@ -197,7 +197,9 @@ test('a repeated message is answered once, and threads belong to their owner', a
 
   expect((await stranger.send(deleteChatThread, ask)).status).toBe(404);
   expect((await stranger.send(listChatMessages, ask)).status).toBe(404);
-  expect((await owner.call(listChatThreads)).threads).toMatchObject([{ title: 'Gym today' }]);
+  expect((await owner.call(listChatThreads)).threads).toMatchObject([
+    { title: 'Gym today', userId: owner.userId },
+  ]);
   await owner.call(deleteChatThread, ask);
   expect((await owner.call(listChatThreads)).threads).toEqual([]);
 });
@@ -218,6 +220,19 @@ test('a photo is private, and gone after 30 days', async () => {
   expect([await statusAfter(29.9), await statusAfter(30.1)]).toEqual([200, 404]);
   expect((await user.call(listChatMessages, ask)).messages[0]!.imageUri).toBeNull();
 });
+
+test.each(['', 'data:image/png;base64,'])(
+  'a message may carry its photo in base64 after "%s"',
+  async (prefix) => {
+    const photo = sharp({ create: { width: 300, height: 400, channels: 3, background: '#789' } }).png();
+    const ask = threadOf(user);
+    const { text } = await ask('', { image: prefix + (await photo.toBuffer()).toString('base64') });
+    expect(text).toContain('any clothes');
+    const [{ imageUri }] = (await user.call(listChatMessages, ask)).messages;
+    expect((await user.send(getChatImage, { params: { id: imageUri!.split('/').pop()! } })).status).toBe(200);
+    await expect(ask('', { image: `${prefix}bm90IGEgcGhvdG8=` })).rejects.toMatchObject({ status: 415 });
+  },
+);
 
 test('a selfie in the dark asks for a retake, and no file is kept', async () => {
   const sitter = await server.signIn();
@@ -250,6 +265,8 @@ test.skipIf(!process.env.TEST_DATA_DIR)(
 
 test.each([
   [saying('You will look sharp.'), /^You will look sharp\.\n\nWork/],
+  [saying('A purple tie? No.</think>You will look sharp.'), /^You will look sharp\.\n\nWork/],
+  [saying('<think>Perhaps'), /^Work/],
   [saying('Add a purple tie.'), /^Work/],
   [saying('It will be 45 degrees.'), /^Work/],
   [saying('{"stylebook": {"looks": ['), /^Work/],

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   addChatImage,
+  CHAT_LIMITS,
   deleteChatThread,
   getChatImage,
   listChatMessages,
@@ -57,10 +58,15 @@ export function chatFeature(platform: Platform, { forecaster }: { forecaster: Fo
       serving = true;
       api.route(
         sendChatMessage,
-        ({ userId, params, body }) => reply(stylist, { userId, threadId: params.id }, body),
-        {
-          perMinute: 600,
+        async ({ userId, params, body: { image, ...question } }) => {
+          if (image) {
+            question.imageId = question.id ?? randomUUID();
+            const bytes = Buffer.from(image.replace(/^data:[^,]*,/, ''), 'base64');
+            await addPhoto(platform, userId, question.imageId, bytes);
+          }
+          return reply(stylist, { userId, threadId: params.id }, question);
         },
+        { perMinute: 600, maxBytes: CHAT_LIMITS.bytes },
       );
       api.route(listChatThreads, async ({ userId }) => ({ threads: await listThreads(db, userId, 500) }));
       api.route(listChatMessages, async ({ userId, params }) => ({

@@ -71,7 +71,8 @@ export function connectLanguageModel(
       });
       if (!response.ok) throw new Error(`${response.status}: ${(await response.text()).slice(0, 200)}`);
       const { message, finish_reason } = Completion.parse(await response.json()).choices[0]!;
-      const said = message.content.replace(/<think>.*?(<\/think>|$)/s, '');
+      // Some chat templates open the thought themselves, so that only its end is in the answer.
+      const said = message.content.replace(/^.*<\/think>|<think>.*/s, '');
       return (finish_reason === 'length' ? said.replace(/[^.!?。！？؟।]*$/, '') : said).trim() || undefined;
     } catch (error) {
       onError(error);

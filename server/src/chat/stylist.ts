@@ -22,6 +22,7 @@ import { readMessage } from './reading';
 import type { SentenceModel } from './reading/sentences';
 import {
   addExchange,
+  type Exchange,
   findExchange,
   idFor,
   listExchanges,
@@ -108,6 +109,11 @@ async function answer(
   return { ...built, title, text: opening ? `${opening}\n\n${built.text}` : built.text };
 }
 
+const replyOf = (exchange: Exchange, stylebook?: Stylebook): ChatReply => ({
+  ...messagesOf(exchange)[1],
+  stylebook: stylebook && { ...stylebook, userId: exchange.userId },
+});
+
 /** Answers a message once: a repeated id gets the reply that was stored. */
 export async function reply(stylist: Stylist, key: ThreadKey, question: ChatQuestion): Promise<ChatReply> {
   const { platform } = stylist;
@@ -117,7 +123,7 @@ export async function reply(stylist: Stylist, key: ThreadKey, question: ChatQues
   if (earlier) {
     const { stylebookId } = earlier;
     const [stylebook] = stylebookId ? await readRecordsById(db, key.userId, 'stylebooks', [stylebookId]) : [];
-    return { ...messagesOf(earlier)[1], stylebook };
+    return replyOf(earlier, stylebook);
   }
 
   const answered = await answer(stylist, key, question);
@@ -138,5 +144,5 @@ export async function reply(stylist: Stylist, key: ThreadKey, question: ChatQues
     finds: answered.finds ?? [],
     createdAt,
   };
-  return { ...messagesOf(await addExchange(db, exchange, answered.title, answered.topic))[1], stylebook };
+  return replyOf(await addExchange(db, exchange, answered.title, answered.topic), stylebook);
 }

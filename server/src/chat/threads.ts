@@ -42,14 +42,18 @@ export function messagesOf(exchange: Exchange): [question: ChatMessage, reply: C
   ];
 }
 
-export async function listThreads(db: Db, userId: string, limit: number): Promise<ChatThread[]> {
+export async function listThreads(
+  db: Db,
+  userId: string,
+  limit: number,
+): Promise<(ChatThread & { userId: string })[]> {
   const rows = await db
     .select({ id: chatThreads.id, title: chatThreads.title, updatedAt: chatThreads.updatedAt })
     .from(chatThreads)
     .where(eq(chatThreads.userId, userId))
     .orderBy(desc(chatThreads.updatedAt))
     .limit(limit);
-  return rows.map((row) => ({ ...row, updatedAt: row.updatedAt.toISOString() }));
+  return rows.map((row) => ({ ...row, userId, updatedAt: row.updatedAt.toISOString() }));
 }
 
 /** The latest ones, oldest first, without the images that have expired. */

@@ -2,7 +2,7 @@ import { createPrivateKey } from 'node:crypto';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { type ClientHttp2Session, connect, type IncomingHttpHeaders } from 'node:http2';
-import { json } from 'node:stream/consumers';
+import { text } from 'node:stream/consumers';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 import { renewed } from './renewed';
@@ -59,9 +59,9 @@ export function apnsSender(settings: z.output<typeof ApnsSettings>): PushSender 
     request.end(JSON.stringify({ aps: { alert: { title, body }, 'thread-id': category }, body: data }));
     const [headers] = (await once(request, 'response', { signal })) as [IncomingHttpHeaders];
     const status = Number(headers[':status']);
-    if (status !== 200) return outcomeOf(status, ((await json(request)) as { reason: string }).reason);
-    request.resume();
-    return { status: 'sent' };
+    // Read to its end even when empty, or a late reset would be an error that nobody handles.
+    const answer = await text(request);
+    return status === 200 ? { status: 'sent' } : outcomeOf(status, answer);
   }
 
   return {

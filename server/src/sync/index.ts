@@ -15,18 +15,20 @@ import type { Platform } from '../platform';
 import type { Appearance } from '../vision/describe/types';
 import { mergeRecords } from './merge';
 import { readChanges, readRecords, readRecordsById } from './read';
+import { withOfferCopies } from './saved-offers';
 
 export { readRecords, readRecordsById };
 
 const sweepUnusedPictures = defineJob('sweep-unused-pictures', { cron: '40 3 * * *' });
 
-/** Each offer's picture becomes the user's own copy, so the versions returned may differ from those given. */
+/** Each offer and its picture become the user's own copy, so the versions returned may differ from those given. */
 export async function saveRecords<Kind extends RecordKind>(
   platform: Pick<Platform, 'db' | 'files'>,
   userId: string,
   kind: Kind,
-  edits: Records[Kind][],
+  sent: Records[Kind][],
 ): Promise<Records[Kind][]> {
+  const edits = await withOfferCopies(platform.db, userId, kind, sent);
   const copies = await keepOfferPictures(platform, userId, edits.flatMap(picturesOf));
   const kept = edits.map((edit) => withPictures(edit, copies));
   return mergeRecords(platform.db, userId, kind, kept);
@@ -56,6 +58,9 @@ export async function sweepAllPictures(platform: Pick<Platform, 'db' | 'files'>,
   }
 }
 
+const withOwner = (records: WardrobeItem[], userId: string): (WardrobeItem & { userId: string })[] =>
+  records.map((record) => ({ ...record, userId }));
+
 export function syncFeature(platform: Platform): Feature {
   const { db } = platform;
   return {
@@ -64,11 +69,14 @@ export function syncFeature(platform: Platform): Feature {
         // The three pairs of routes differ only in their records.
         const { pull, push } = SYNC_ROUTES[kind] as typeof SYNC_ROUTES.wardrobe;
         const typedKind = kind as 'wardrobe';
-        api.route(pull, ({ userId, query }) => readChanges(db, userId, typedKind, query));
+        api.route(pull, async ({ userId, query }) => {
+          const changes = await readChanges(db, userId, typedKind, query);
+          return { ...changes, records: withOwner(changes.records, userId) };
+        });
         api.route(
           push,
           async ({ userId, body }) => ({
-            records: await saveRecords(platform, userId, typedKind, body.records),
+            records: withOwner(await saveRecords(platform, userId, typedKind, body.records), userId),
           }),
           { maxBytes: SYNC_LIMITS.bytesPerCall },
         );

@@ -4,9 +4,12 @@ import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startTestServer, type TestServer, type TestUser } from '../../test/support';
+import { productRow } from '../../test/support/products';
 import { anItem, anOffer, aPlan, aStylebook } from '../../test/support/records';
 import { keepPicture } from '../pictures/store';
 import { productPictureKey, productPictureUrl } from '../shops/offer-fields';
+import { products, shops } from '../shops/tables';
+import { EMBEDDING_SIZE } from '../vision/describe/types';
 import { readWardrobe, sweepAllPictures } from '.';
 import { records } from './tables';
 
@@ -19,6 +22,7 @@ const push = async (user: TestUser, ...items: WardrobeItem[]) =>
   (await user.call(wardrobe.push, { body: { records: items } })).records;
 const pull = (user: TestUser, since?: string, limit?: number) =>
   user.call(wardrobe.pull, { query: { since, limit } });
+const ownedBy = ({ userId }: TestUser, item: WardrobeItem) => [{ ...item, userId }];
 const inSeconds = (seconds: number) => new Date(Date.now() + seconds * 1000).toISOString();
 
 describe('merging', () => {
@@ -27,8 +31,8 @@ describe('merging', () => {
     const item = anItem({ updatedAt: inSeconds(-60) });
     const deletion = { ...item, updatedAt: inSeconds(-30), deletedAt: inSeconds(-30) };
     await push(user, deletion);
-    expect(await push(user, item)).toEqual([deletion]);
-    expect((await pull(user)).records).toEqual([deletion]);
+    expect(await push(user, item)).toEqual(ownedBy(user, deletion));
+    expect((await pull(user)).records).toEqual(ownedBy(user, deletion));
     expect(await readWardrobe(server.platform.db, user.userId)).toEqual([]);
   });
 
@@ -38,7 +42,7 @@ describe('merging', () => {
     await push(user, newer, { ...newer, name: 'Older', updatedAt: inSeconds(-5) });
     const { records, cursor } = await pull(user);
     await push(user, newer);
-    expect(records).toEqual([newer]);
+    expect(records).toEqual(ownedBy(user, newer));
     expect(await pull(user, cursor)).toEqual({ records: [], cursor, more: false });
   });
 
@@ -55,8 +59,8 @@ describe('merging', () => {
     const [one, other] = [await server.signIn(), await server.signIn()];
     const item = anItem();
     await push(one, item);
-    await push(other, { ...item, name: 'Mine', updatedAt: inSeconds(1) });
-    expect((await pull(one)).records).toEqual([item]);
+    await push(other, { ...ownedBy(one, item)[0]!, name: 'Mine', updatedAt: inSeconds(1) });
+    expect((await pull(one)).records).toEqual(ownedBy(one, item));
   });
 
   test('the most records that one request may hold are all stored', async () => {
@@ -106,7 +110,7 @@ describe('cursors', () => {
     await server.platform.db.delete(records).where(eq(records.userId, user.userId));
     const item = anItem();
     await push(user, item);
-    expect((await pull(user, cursor)).records).toEqual([item]);
+    expect((await pull(user, cursor)).records).toEqual(ownedBy(user, item));
   });
 
   test('a page is limited by its size too', async () => {
@@ -147,6 +151,38 @@ describe('pictures', () => {
     expect(await statusOf(await server.signIn(), saved?.imageUrl)).toBe(404);
     expect(await push(user, { ...item, updatedAt: inSeconds(1) })).toMatchObject([
       { imageUrl: saved?.imageUrl },
+    ]);
+  });
+
+  test('what names only an offerId gets its own copy, which a later edit without it keeps', async () => {
+    const { db } = server.platform;
+    const user = await server.signIn();
+    const { offer, closeShop } = await offerWithPicture();
+    const [shop] = await db.insert(shops).values({ name: 'Norr', source: 'norr' }).returning();
+    const embedding = Array<number>(EMBEDDING_SIZE).fill(0.05);
+    const pictureId = offer.imageUrl.split('/').pop()!;
+    const product = productRow({ shopId: shop!.id, productId: 'skirt-1', embedding, pictureId });
+    await db.insert(products).values(product);
+
+    const item = anItem({ category: 'bottom', offerId: product.id });
+    const book = aStylebook([item]);
+    book.looks[0]!.pieces.push({ offerId: product.id, note: '' }, { offerId: 'unknown', note: '' });
+    await push(user, item);
+    const [savedBook] = (await user.call(stylebooks.push, { body: { records: [book] } })).records;
+    await Promise.all([closeShop(), db.delete(shops).where(eq(shops.id, shop!.id))]);
+
+    const [saved] = await push(user, { ...item, name: 'Mine now', updatedAt: inSeconds(1) });
+    expect(saved).toMatchObject({
+      name: 'Mine now',
+      type: 'skirt',
+      price: '50.00',
+      offer: { store: 'Norr' },
+    });
+    expect(await statusOf(user, saved!.imageUrl)).toBe(200);
+    expect(savedBook!.looks[0]!.pieces.map(({ offer }) => offer)).toEqual([
+      undefined,
+      saved!.offer,
+      undefined,
     ]);
   });
 
