@@ -1,23 +1,15 @@
 import { execSync } from 'node:child_process';
-import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { lastChange } from './last-change';
 import { subsetIcons } from './subset-icons';
 
 const SOURCES = ['app', 'contract'];
 const COMPRESSIBLE = /\.(js|css|html|json|ttf|svg|webmanifest)$/;
 const output = resolve(process.env.WEB_DIR ?? 'app/dist');
 const builtMarker = join(output, 'index.html.gz');
-
-async function lastChange(path: string): Promise<number> {
-  const entry = await stat(path);
-  if (!entry.isDirectory()) return entry.mtimeMs;
-  const names = (await readdir(path)).filter(
-    (name) => !/^(node_modules|dist|generated|ios|android|\..*|.*\.tsbuildinfo)$/.test(name),
-  );
-  return Math.max(0, ...(await Promise.all(names.map((name) => lastChange(join(path, name))))));
-}
 
 async function compress(path: string): Promise<void> {
   const bytes = await readFile(path);
@@ -29,7 +21,7 @@ async function compress(path: string): Promise<void> {
 }
 
 const builtAt = await lastChange(builtMarker).catch(() => 0);
-const changedAt = Math.max(...(await Promise.all([...SOURCES, 'package-lock.json'].map(lastChange))));
+const changedAt = await lastChange(...SOURCES, 'package-lock.json');
 
 if (builtAt < changedAt) {
   console.error('Building the web app…');

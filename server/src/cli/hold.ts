@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { tryLockFolder } from '../db/folder-lock';
-import { openService, type Service } from '../service';
+import type { Service } from '../service';
 import { type Environment, readSettings, Settings } from '../settings';
 import type { Terminal } from '../task';
 import { openDoor, readDoorSign, removeDoorSign, runThroughDoor } from './door';
@@ -25,6 +25,8 @@ async function tryHolding({ name, env, terminal }: Invocation, work: Work): Prom
   try {
     if (release) await removeDoorSign(DATA_DIR);
 
+    // Loaded late, so that a command that goes through the door starts at once.
+    const { openService } = await import('../service');
     const service = await openService(env, name === 'serve' ? terminal.result : terminal.progress);
     try {
       const door = release && (await openDoor(service, name, terminal.signal));

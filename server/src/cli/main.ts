@@ -4,7 +4,7 @@ import { addBackupCommands } from '../backup/command';
 import { addScanCommand } from '../scans/command';
 import { addShopCommands } from '../shops/commands';
 import type { RunTask } from '../task';
-import { addTrendCommands } from '../trends';
+import { addTrendCommands } from '../trends/command';
 import { holdUnlessTaken, type Invocation, runTask } from './hold';
 import { serve, type ServeOptions, work } from './serve';
 import { messageOf, openTerminal } from './terminal';

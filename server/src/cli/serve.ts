@@ -2,7 +2,6 @@ import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { renderUnicodeCompact } from 'uqr';
-import { createHttpServer } from '../http/server';
 import type { Service } from '../service';
 import type { Terminal } from '../task';
 import { untilAborted } from './terminal';
@@ -43,6 +42,7 @@ export async function serve(
   { port, host, jobs }: ServeOptions,
   terminal: Terminal,
 ): Promise<void> {
+  const { createHttpServer } = await import('../http/server');
   const http = await createHttpServer(service);
   try {
     await http.listen({ port, host }).catch((error: NodeJS.ErrnoException) => {

@@ -1,8 +1,7 @@
 import { resolve } from 'node:path';
 import { type Command, InvalidArgumentError, Option } from 'commander';
 import type { RunTask, Terminal } from '../task';
-import { checkFeed } from './check';
-import { webAddressOf } from './feeds/document';
+import { webAddressOf } from './feeds/address';
 import { FIELDS } from './feeds/row';
 import { currencyOf } from './rules/price';
 import { squeeze } from './rules/text';
@@ -100,9 +99,10 @@ export function addShopCommands(program: Command, run: RunTask, terminal: Termin
 
   withFeedOptions(shop.command('check').description('show what a feed would give, and store nothing'))
     .option('--json', 'one line per product')
-    .action((source: string, options: FeedOptions & { json?: boolean }) =>
-      checkFeed(source, settingsOf(options), options.json ?? false, terminal),
-    );
+    .action(async (source: string, options: FeedOptions & { json?: boolean }) => {
+      const { checkFeed } = await import('./check');
+      await checkFeed(source, settingsOf(options), options.json ?? false, terminal);
+    });
 
   shop
     .command('list')

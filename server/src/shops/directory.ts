@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../db';
 import { EMBEDDER_ID } from '../vision/describe/types';
-import { webAddressOf } from './feeds/document';
+import { webAddressOf } from './feeds/address';
 import { counted } from './report';
 import { ShopError } from './shop-error';
 import { products, type Shop, shops } from './tables';

@@ -1,24 +1,11 @@
 import { type Department, departmentFor, type Profile } from '@outfit/contract';
-import type { Command } from 'commander';
 import { eq, gt } from 'drizzle-orm';
-import { z } from 'zod';
 import { profiles, users } from '../accounts/tables';
 import type { Db } from '../db';
 import type { Delivery, Message, NotifyAll } from '../notifications';
-import { defineTask, type RunTask, type Terminal } from '../task';
+import type { Terminal } from '../task';
 import type { TrendsFor } from './cache';
 import type { Trend } from './counting';
-
-export const announceTask = defineTask('trends notify', z.object({}));
-
-export function addTrendCommands(program: Command, run: RunTask): void {
-  program
-    .command('trends')
-    .description('what is popular and new')
-    .command('notify')
-    .description('tell the top trend to everybody whose Trends toggle is on')
-    .action(() => run(announceTask, {}));
-}
 
 const PAGE = 500;
 

@@ -16,11 +16,10 @@ import type { Platform } from '../platform';
 import { readShopper } from '../scans/shopper';
 import { offerColumns, offerFields, productPictureUrl } from '../shops/offer-fields';
 import { products, shops } from '../shops/tables';
-import { announceTask, announceTrends } from './announce';
+import { announceTrends } from './announce';
 import { cachedTrends } from './cache';
+import { announceTask } from './command';
 import { offeredTo, productColor } from './counting';
-
-export { addTrendCommands } from './announce';
 
 const MOST_OFFERS = 30;
 

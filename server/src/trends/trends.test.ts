@@ -15,7 +15,7 @@ import { startTestServer, type TestServer, type TestUser } from '../../test/supp
 import { DAY, fromNow } from '../accounts/time';
 import { scanItems, scans } from '../scans/tables';
 import type { Appearance } from '../vision/describe/types';
-import { announceTask } from './announce';
+import { announceTask } from './command';
 import { countTrends } from './counting';
 
 let server: TestServer;

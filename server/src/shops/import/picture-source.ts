@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { PHOTO_LIMITS } from '@outfit/contract';
 import { WebError } from '../../web';
 import { webForFeed } from '../feeds';
-import { webAddressOf } from '../feeds/document';
+import { webAddressOf } from '../feeds/address';
 import { SKIP, type Skip } from '../rules/skip';
 import { ShopError } from '../shop-error';
 import type { FeedSettings } from '../types';
