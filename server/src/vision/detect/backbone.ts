@@ -20,7 +20,7 @@ export function gridFor(aspect: number, patches: number): Grid {
 
 /** Gives the features that training/detector/backbone.py does. */
 export const BACKBONE: GraphRecipe = {
-  name: 'dinov2-taps-1',
+  name: 'dinov2-taps-2',
   pin: DINOV2,
   build(graph, weights) {
     const layers = dinov2Layers(

@@ -107,15 +107,19 @@ export function patchTokens(graph: Graph, image: Value, projection: Linear, posi
   const width = projection.weight.dims[0]!;
   const side = Math.sqrt(positions.data.length / width);
   const patches = embedPatches(graph, image, projection);
-  const planes = transposeInto(new Float32Array(positions.data.length), {
-    data: positions.data,
-    dims: [side * side, width],
+
+  // The runtime's cubic Resize is slow on many channels, so it only makes the matrix that does the same to one axis.
+  const identity = graph.floats({
+    data: Float32Array.from({ length: side * side }, (_, cell) => Number(cell % (side + 1) === 0)),
+    dims: [side, side],
   });
-  const stretched = graph.op(
-    'Resize',
-    [graph.floats({ data: planes, dims: [1, width, side, side] }), '', '', graph.op('Shape', [patches])],
-    { mode: 'cubic' },
-  );
-  const flat = graph.op('Reshape', [graph.op('Add', [patches, stretched]), graph.ints(1, width, -1)]);
-  return graph.op('Transpose', [flat], { perm: [0, 2, 1] });
+  const stretch = (axis: number, values: Value): Value => {
+    const length = graph.op('Shape', [patches], { start: axis, end: axis + 1 });
+    const size = graph.op('Concat', [length, graph.ints(side)], { axis: 0 });
+    return graph.op('MatMul', [graph.op('Resize', [identity, '', '', size], { mode: 'cubic' }), values]);
+  };
+  const rows = stretch(2, graph.floats({ data: positions.data, dims: [side, side * width] }));
+  const stretched = stretch(3, graph.op('Reshape', [rows, graph.ints(-1, side, width)]));
+  const placed = graph.op('Add', [graph.op('Transpose', [patches], { perm: [0, 2, 3, 1] }), stretched]);
+  return graph.op('Reshape', [placed, graph.ints(1, -1, width)]);
 }
