@@ -5,6 +5,11 @@ const TELLING_CONTRAST = 30 ** 2;
 
 const clamp = (value: number): number => Math.min(1, Math.max(0, value));
 
+function eighthPower(value: number): number {
+  const fourth = value * value * value * value;
+  return fourth * fourth;
+}
+
 /** Averages each row over a sliding window, and transposes, so that two calls blur both ways. */
 function blurRows(values: Float32Array, width: number, height: number, radius: number): Float32Array {
   const out = new Float32Array(values.length);
@@ -27,13 +32,13 @@ function blur(values: Float32Array, { width, height }: Size, radius: number): Fl
 /** For each channel, the weighted mean colour around every pixel. */
 function coloursAround(image: Pixels, weights: Float32Array, radius: number): Float32Array[] {
   const total = blur(weights, image, radius);
-  return [0, 1, 2].map((channel) =>
-    blur(
-      weights.map((weight, i) => weight * image.data[3 * i + channel]!),
-      image,
-      radius,
-    ).map((sum, i) => sum / (total[i]! + 1e-9)),
-  );
+  const weighted = new Float32Array(weights.length);
+  return [0, 1, 2].map((channel) => {
+    for (let i = 0; i < weights.length; i++) weighted[i] = weights[i]! * image.data[3 * i + channel]!;
+    const means = blur(weighted, image, radius);
+    for (let i = 0; i < means.length; i++) means[i]! /= total[i]! + 1e-9;
+    return means;
+  });
 }
 
 /**
@@ -41,20 +46,23 @@ function coloursAround(image: Pixels, weights: Float32Array, radius: number): Fl
  * to that of its surroundings. Where the two look alike, the rough edge stays.
  */
 export function refineMatte(image: Pixels, rough: Uint8Array, reach: number): Uint8Array {
-  const shape = Float32Array.from(rough, (value) => clamp((value - 128) / 64 + 0.5));
+  // Plain loops, since a typed array's `map` and `from` take several times as long.
+  const { length } = rough;
+  const shape = new Float32Array(length);
+  for (let i = 0; i < length; i++) shape[i] = clamp((rough[i]! - 128) / 64 + 0.5);
   const depth = blur(shape, image, reach);
-  const inside = coloursAround(
-    image,
-    depth.map((value) => value ** 8),
-    2 * reach,
-  );
-  const outside = coloursAround(
-    image,
-    depth.map((value) => (1 - value) ** 8),
-    2 * reach,
-  );
 
-  const votes = depth.map((prior, i) => {
+  const [within, without] = [new Float32Array(length), new Float32Array(length)];
+  for (let i = 0; i < length; i++) {
+    within[i] = eighthPower(depth[i]!);
+    without[i] = eighthPower(1 - depth[i]!);
+  }
+  const inside = coloursAround(image, within, 2 * reach);
+  const outside = coloursAround(image, without, 2 * reach);
+
+  const votes = new Float32Array(length);
+  for (let i = 0; i < length; i++) {
+    const prior = depth[i]!;
     let along = 0;
     let contrast = 1e-6;
     for (let channel = 0; channel < 3; channel++) {
@@ -64,10 +72,11 @@ export function refineMatte(image: Pixels, rough: Uint8Array, reach: number): Ui
     }
     const nearEdge = clamp(8 * prior * (1 - prior));
     const trust = (0.85 * nearEdge * contrast) / (contrast + TELLING_CONTRAST);
-    return trust * clamp(along / contrast) + (1 - trust) * clamp(2 * prior - 0.5);
-  });
-  return Uint8Array.from(
-    blur(votes, image, Math.ceil(reach / 6)),
-    (vote) => 255 * clamp((vote - 0.55) * 5 + 0.5),
-  );
+    votes[i] = trust * clamp(along / contrast) + (1 - trust) * clamp(2 * prior - 0.5);
+  }
+
+  const smooth = blur(votes, image, Math.ceil(reach / 6));
+  const alpha = new Uint8Array(length);
+  for (let i = 0; i < length; i++) alpha[i] = 255 * clamp((smooth[i]! - 0.55) * 5 + 0.5);
+  return alpha;
 }
