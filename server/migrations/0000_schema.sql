@@ -235,6 +235,7 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "tokens_session" ON "tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "chat_images_age" ON "chat_images" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "devices_session" ON "devices" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "pictures_by_embedder" ON "pictures" USING btree ("embedder_id");--> statement-breakpoint
 CREATE INDEX "scan_items_by_scan" ON "scan_items" USING btree ("user_id","scan_id");--> statement-breakpoint
 CREATE INDEX "scan_items_by_age" ON "scan_items" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "scans_by_age" ON "scans" USING btree ("user_id","created_at","id");--> statement-breakpoint

@@ -1,5 +1,5 @@
 import { CATEGORY_OF_TYPE } from '@outfit/contract';
-import { sql } from 'drizzle-orm';
+import { gt, isNull, lt, or } from 'drizzle-orm';
 import type { Platform } from '../platform';
 import { EMBEDDER_ID } from '../vision/describe/types';
 import { PhotoError } from '../vision/photo/photo-error';
@@ -10,6 +10,12 @@ type Studio = Pick<Platform, 'db' | 'files' | 'vision'>;
 type Outdated = Pick<typeof pictures.$inferSelect, 'userId' | 'id' | 'appearance'>;
 
 const BATCH = 200;
+// Unlike "is distinct from", this can use the index.
+const isOutdated = or(
+  isNull(pictures.embedderId),
+  lt(pictures.embedderId, EMBEDDER_ID),
+  gt(pictures.embedderId, EMBEDDER_ID),
+);
 
 async function renew({ db, files, vision }: Studio, { userId, id, appearance }: Outdated): Promise<void> {
   const webp = await files.get(pictureKey(userId, id));
@@ -36,7 +42,7 @@ export async function renewEmbeddings(studio: Studio, stopping: AbortSignal): Pr
     const outdated = await studio.db
       .select({ userId: pictures.userId, id: pictures.id, appearance: pictures.appearance })
       .from(pictures)
-      .where(sql`${pictures.embedderId} is distinct from ${EMBEDDER_ID}`)
+      .where(isOutdated)
       .limit(BATCH);
     if (outdated.length === 0) return;
     for (const picture of outdated) {

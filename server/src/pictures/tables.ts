@@ -1,4 +1,4 @@
-import { jsonb, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { bytea } from '../db/columns';
 import type { Appearance } from '../vision/describe/types';
@@ -19,5 +19,8 @@ export const pictures = pgTable(
     /** When it was first found that no record shows it. */
     unusedSince: timestamp('unused_since', { withTimezone: true }),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index('pictures_by_embedder').on(table.embedderId),
+  ],
 );
