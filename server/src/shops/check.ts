@@ -42,6 +42,7 @@ export async function checkFeed(
   const tell = occasionally(progress);
   const feed = await readFeed(source, settings, {
     signal,
+    onWarning: progress,
     onRows: (rows) => tell(() => `Read ${counted(rows, 'row')}`),
   });
   const skipped: SkipCount[] = [];

@@ -36,7 +36,7 @@ export interface Web {
   close(): Promise<void>;
 }
 
-const USER_AGENT = 'AiOutfitFinder/0.1';
+export const USER_AGENT = 'AiOutfitFinder/0.1';
 const CONNECTIONS_PER_HOST = 4;
 const SILENCE_MS = 60_000;
 const MOST_REDIRECTS = 5;

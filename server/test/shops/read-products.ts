@@ -1,22 +1,32 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { readFeed } from '../../src/shops/feeds';
+import { readFeed, type ReadOptions } from '../../src/shops/feeds';
 import type { FeedProduct } from '../../src/shops/feeds/products';
 import type { FeedSettings } from '../../src/shops/types';
 
-export async function readProducts(source: string, settings: FeedSettings = {}) {
-  const feed = await readFeed(source, settings, { now: new Date('2030-06-15T12:00Z') });
+export async function readProducts(
+  source: string,
+  settings: FeedSettings = {},
+  onWarning?: ReadOptions['onWarning'],
+) {
+  const feed = await readFeed(source, settings, { onWarning, now: new Date('2030-06-15T12:00Z') });
   const products: FeedProduct[] = [];
   for await (const product of feed.products()) products.push(product);
   await feed.close();
   return products;
 }
 
-export async function readContent(content: string | Uint8Array, settings: FeedSettings = {}) {
+export async function readContent(
+  content: string | Uint8Array,
+  settings: FeedSettings = {},
+  onWarning?: ReadOptions['onWarning'],
+) {
   const folder = await mkdtemp(join(tmpdir(), 'outfit-feed-'));
   await writeFile(join(folder, 'feed'), content);
-  return readProducts(join(folder, 'feed'), settings).finally(() => rm(folder, { recursive: true }));
+  return readProducts(join(folder, 'feed'), settings, onWarning).finally(() =>
+    rm(folder, { recursive: true }),
+  );
 }
 
 export function table(rows: Record<string, string>[], delimiter = '\t') {

@@ -4,6 +4,7 @@ import { createGunzip } from 'node:zlib';
 import { DecodeStream } from 'encoding-sniffer';
 import { type Web, WebError, type WebReply } from '../../web';
 import { cutOff, ShopError } from '../shop-error';
+import { unzipped } from './zip';
 
 export const LONGEST_RECORD = 20_000_000;
 export const DEEPEST_NESTING = 64;
@@ -27,9 +28,6 @@ export async function* chunksOf(text: FeedText): AsyncGenerator<string> {
   yield* text.rest;
 }
 
-export const webAddressOf = (source: string): URL | undefined =>
-  (/^https?:\/\//i.test(source) && URL.parse(source)) || undefined;
-
 /** Takes chunks until they hold `length`, and leaves the iterator at the next. */
 async function take<Chunk extends { length: number }>(
   chunks: AsyncIterator<Chunk>,
@@ -49,6 +47,15 @@ async function take<Chunk extends { length: number }>(
 const through = <Chunk>(source: AsyncIterable<Uint8Array>, step: Transform): AsyncIterable<Chunk> =>
   pipeline(Readable.from(source, { objectMode: false }), step, () => {});
 
+async function* capped(source: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
+  let size = 0;
+  for await (const chunk of source) {
+    size += chunk.length;
+    if (size > LARGEST_FEED) throw new ShopError('The feed is larger than 4 GB.');
+    yield chunk;
+  }
+}
+
 async function* unpacked(source: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
   const chunks = source[Symbol.asyncIterator]();
   const start = Buffer.concat(await take(chunks, 4));
@@ -56,16 +63,9 @@ async function* unpacked(source: AsyncIterable<Uint8Array>): AsyncGenerator<Uint
     yield start;
     yield* { [Symbol.asyncIterator]: () => chunks };
   }
-  if (start.toString('hex', 0, 4) === '504b0304')
-    throw new ShopError('This is a zip archive or a workbook. Unpack it, or save it as CSV.');
-  let size = 0;
-  for await (const chunk of start.toString('hex', 0, 2) === '1f8b'
-    ? through<Uint8Array>(whole(), createGunzip())
-    : whole()) {
-    size += chunk.length;
-    if (size > LARGEST_FEED) throw new ShopError('The feed is larger than 4 GB.');
-    yield chunk;
-  }
+  const signature = start.toString('hex', 0, 4);
+  if (signature === '504b0304') yield* capped(unzipped(capped(whole())));
+  else yield* capped(signature.startsWith('1f8b') ? through(whole(), createGunzip()) : whole());
 }
 
 function explained(error: unknown): unknown {

@@ -1,4 +1,5 @@
 import { gzipSync } from 'node:zlib';
+import { strToU8, zipSync } from 'fflate';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { googleRow, readContent, table } from '../../../test/shops/read-products';
@@ -16,6 +17,11 @@ const xmlItem = (row: Record<string, string>) =>
 const RSS = `<rss xmlns:g="http://base.google.com/ns/1.0"><channel><title>Shop</title>${ROWS.map(
   (row) => `<item><g:shipping><g:price>4.00 EUR</g:price></g:shipping>${xmlItem(row)}</item>`,
 ).join('')}</channel></rss>`;
+const zipOf = (files: Record<string, string>) =>
+  Buffer.from(
+    zipSync(Object.fromEntries(Object.entries(files).map(([name, text]) => [name, strToU8(text)]))),
+  );
+const ZIP = zipOf({ 'README.txt': 'Hello', '__MACOSX/._feed.xml': '', 'june/feed.xml': RSS });
 const ATOM = `<feed>${ROWS.map(({ link, ...row }) => `<entry><id>urn:1</id><link rel="self" href="x"/><link href="${link}"/>${xmlItem(row)}</entry>`).join('')}</feed>`;
 
 test.each(
@@ -26,9 +32,11 @@ test.each(
     pipes: table(ROWS, '|'),
     'a title and empty rows': `Export, "June\n\n${CLEAN.replaceAll('\n', '\r\n\t\t\r\n')}`,
     'a total and a row of units': `${CLEAN.replace('\n', '\n\t\t\t\tEUR\tstatus\n')}Sum\t\t\t\t1\t\n`,
+    'notes below': `${CLEAN}\nPrices include VAT\nAsk us`,
     'other headings': CLEAN.replace('image_link', ' Image Link ').replace('price', 'g:PRICE'),
     'UTF-16': Buffer.from(`\ufeff${CLEAN}`, 'utf16le'),
     gzip: gzipSync(CLEAN),
+    zip: ZIP,
     RSS,
     'Latin-1 RSS': Buffer.from(`<?xml version="1.0" encoding="ISO-8859-1"?>${RSS}`, 'latin1'),
     ATOM,
@@ -124,6 +132,7 @@ test.each([
   [{ price: '40.00' }, SKIP.noCurrency],
   [{ availability: 'discontinued' }, SKIP.soldOut],
   [{ availability: 'ask' }, SKIP.badAvailability],
+  [{ status: 'archived' }, SKIP.unpublished],
   [{ image_link: '' }, SKIP.noPicture],
 ])('says why %j is skipped', async (fields, reason) => {
   expect((await readContent(table([googleRow('a', fields)])))[0].skip?.reason).toBe(reason);
@@ -148,14 +157,53 @@ test('names what an unknown layout lacks, and reads it through a mapping', async
   await expect(readContent('<all><item><artikel>Mantel</artikel></item></all>')).rejects.toThrow(
     'lacks title, price, link, picture',
   );
+  await expect(readContent('Handle,Preis,url,image\na,1,b,c\n')).rejects.toThrow('lacks title, price.');
   expect(
     await readContent(content, { mapping: { title: 'Artikel', price: 'preis' }, currency: 'EUR' }),
   ).toMatchObject([{ title: 'Wollmantel', price: '129.90', type: 'coat', skip: undefined }]);
 });
 
+test('says what a zip archive holds when that is not one feed', async () => {
+  await expect(readContent(zipOf({ 'a.csv': CLEAN, 'b.csv': CLEAN }))).rejects.toThrow('holds a.csv, b.csv');
+  await expect(readContent(zipOf({ 'xl/workbook.xml': '<a/>' }))).rejects.toThrow('workbook');
+});
+
+test.each([
+  ['Linen <b>shirt</b><br/>dress', 'Linen shirt dress'],
+  ['<![CDATA[<span class="new">Tom&amp;#39;s</span> shirt]]>', "Tom's shirt"],
+  ['&lt;p&gt;I &lt;3 shirts &lt;M&gt;&lt;/p&gt;', 'I <3 shirts <M>'],
+])('takes the markup out of the title %s, and keeps every size', async (written, title) => {
+  const item = `<title>${written}</title><g:size>S</g:size><g:size>M</g:size><link>a</link><g:price>1</g:price>`;
+  expect(await readContent(`<rss><item>${item}<image>a.png</image></item></rss>`)).toMatchObject([
+    { title, sizes: ['S', 'M'] },
+  ]);
+});
+
+test('ignores the codes that a spreadsheet rounded, and says so once', async () => {
+  const rows = ['8.05520E+12', '8.05520E+12', '8.055204645030E+12', '4006381333931.0'].map((code, id) =>
+    googleRow(`${id}`, { item_group_id: code, gtin: code, image_link: 'a.png' }),
+  );
+  const warnings: string[] = [];
+  const products = await readContent(table(rows), {}, (warning) => warnings.push(warning));
+  expect(products.map(({ identityKeys }) => identityKeys)).toEqual([
+    [],
+    [],
+    ['gtin:08055204645030'],
+    ['gtin:04006381333931'],
+  ]);
+  expect(warnings).toEqual(
+    ['groupId', 'gtin'].map((field) => expect.stringContaining(`${field} like 8.05520E+12`)),
+  );
+});
+
 describe('a feed that is not whole', () => {
   test.each(
-    Object.entries({ RSS: Buffer.from(RSS), JSON: Buffer.from(JSON.stringify(ROWS)), gzip: gzipSync(CLEAN) }),
+    Object.entries({
+      RSS: Buffer.from(RSS),
+      JSON: Buffer.from(JSON.stringify(ROWS)),
+      gzip: gzipSync(CLEAN),
+      ZIP,
+    }),
   )('is refused wherever %s is cut', async (_name, bytes) => {
     await fc.assert(
       fc.asyncProperty(fc.nat(bytes.length - 2), async (length) => {

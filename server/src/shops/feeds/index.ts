@@ -3,7 +3,8 @@ import { createWeb, type Web } from '../../web';
 import { type DecimalMark, evidentDecimal } from '../rules/price';
 import { ShopError } from '../shop-error';
 import type { FeedSettings } from '../types';
-import { webAddressOf } from './document';
+import { webAddressOf } from './address';
+import { damageCheck } from './damage';
 import { type FeedProduct, productsOf } from './products';
 import { feedRows } from './rows';
 import { openSpool } from './spool';
@@ -23,6 +24,7 @@ export interface Feed {
 export interface ReadOptions {
   signal?: AbortSignal;
   onRows?(count: number): void;
+  onWarning?(warning: string): void;
   now?: Date;
 }
 
@@ -38,21 +40,23 @@ export function webForFeed(source: string, { baseUrl, allowHosts = [] }: FeedSet
 export async function readFeed(
   source: string,
   settings: FeedSettings,
-  { signal, onRows, now }: ReadOptions = {},
+  { signal, onRows, onWarning, now }: ReadOptions = {},
 ): Promise<Feed> {
   const spool = await openSpool();
   const web = webForFeed(source, settings);
   const decimals = new Set<DecimalMark | undefined>();
+  const checked = damageCheck(onWarning);
   let rows = 0;
   let terminated = true;
   try {
-    for await (const row of feedRows(source, {
+    for await (const written of feedRows(source, {
       settings,
       web,
       signal,
       onTableEnd: (ended) => (terminated = ended),
     })) {
       if (++rows > MOST_ROWS) throw new ShopError(`The feed has more than ${MOST_ROWS} rows.`);
+      const row = checked(written);
       decimals.add(evidentDecimal(row.price ?? '')).add(evidentDecimal(row.salePrice ?? ''));
       await spool.add(groupOf(row), row);
       onRows?.(rows);

@@ -7,8 +7,11 @@ import type { FeedRow } from './row';
 
 function blockRows(block: string): FeedRow[] {
   try {
-    // Templates often leave raw line breaks inside strings.
-    return jsonLdRows(JSON.parse(block.replace(/[\n\r\t]/g, ' ')));
+    // Templates often wrap it in a comment or CDATA, and leave raw line breaks inside strings.
+    const start = block.search(/\{|\[\s*\{/);
+    const closers = block.replace(/\]\]>[^}]{0,20}$/, '');
+    const json = block.slice(start, closers.lastIndexOf(block[start] === '[' ? ']' : '}') + 1);
+    return jsonLdRows(JSON.parse(json.replace(/\p{Cc}/gu, ' ')));
   } catch {
     return /"Product(Group)?"/.test(block)
       ? [{ skip: { reason: SKIP.malformed, value: "the page's JSON-LD is not valid" } }]
@@ -46,7 +49,9 @@ export async function* pageRows(text: FeedText): AsyncGenerator<FeedRow> {
 
   const absolute = (link: string | undefined): string | undefined =>
     (link && URL.parse(link, text.url?.href)?.href) || link;
-  for (const row of rows) {
+  // A reviews widget describes the product once more, without a price.
+  const priced = rows.filter((row) => row.price);
+  for (const row of priced.length > 0 ? priced : rows) {
     yield {
       ...row,
       link: absolute(row.link ?? canonical ?? text.url?.href),

@@ -13,7 +13,9 @@ export type Field = (typeof FIELDS)[number];
 export interface FeedRow extends Partial<Record<Field, string>> {
   /** Not for sale itself: it fills in what the other rows of its group leave out. */
   isParent?: boolean;
-  /** Named values such as size and colour; a parent's fill the gaps, place by place. */
+  /** Becomes a parent if its group has other rows, and is for sale itself if not. */
+  mayBeParent?: boolean;
+  /** Named values such as size and colour; a parent names those without a name, place by place, and adds its own. */
   options?: { name?: string; value?: string }[];
   /** Set where the format fixes it. */
   decimal?: DecimalMark;

@@ -77,6 +77,67 @@ test.each(['coat', 'id:7'])('joins WooCommerce variations to a later parent name
   ]);
 });
 
+test.each([[[]], [['GTIN, UPC, EAN oder ISBN']]])(
+  'reads a translated WooCommerce export with %j by its order',
+  async (gtin) => {
+    const others = (count: number) => Array.from({ length: count }, () => `Spalte ${letters.shift()}`);
+    const letters = [...'abcdefghijklmnopqrstuvwxyz'];
+    const [starts, ends] = ['Datum, Beginn', 'Datum, Ende'];
+    const headings = [
+      ...[
+        'ID',
+        'Typ',
+        'Artikelnummer',
+        ...gtin,
+        'Name',
+        'Veröffentlicht',
+        ...others(4),
+        starts,
+        ends,
+        ...others(2),
+      ],
+      ...['Vorrätig?', ...others(4), 'Gewicht (kg)', 'Länge (cm)', 'Breite (cm)', 'Höhe (cm)', ...others(2)],
+      ...[
+        'Angebotspreis',
+        'Regulärer Preis',
+        'Kategorien',
+        ...others(2),
+        'Bilder',
+        ...others(2),
+        'Eltern',
+        ...others(6),
+      ],
+      ...[1, 2].flatMap((number) =>
+        ['Name', 'Wert(e)', 'Sichtbar'].map((part) => `Attribut ${number} ${part}`),
+      ),
+    ];
+    const size = (ID: string, size: string, fields: object) => ({
+      ...{ ID, Typ: 'variation', Eltern: 'id:7', 'Regulärer Preis': '89,9' },
+      ...{ 'Attribut 1 Name': 'Größe', 'Attribut 1 Wert(e)': size, ...fields },
+    });
+    const rows = [
+      {
+        ...Object.fromEntries(headings.map((heading) => [heading, ''])),
+        ...{ ID: '7', Typ: 'variable', Name: 'Aurora', Kategorien: 'Damen > Röcke', Bilder: 'a.png' },
+        ...{ 'Attribut 1 Name': 'Farbe', 'Attribut 1 Wert(e)': 'Rot' },
+      },
+      size('8', 'S', { 'Vorrätig?': '0' }),
+      size('9', 'M', { Angebotspreis: '70', [ends]: '2030-07-01 23:59:59' }),
+    ];
+    expect(await readContent(table(rows, ','), settings)).toMatchObject([
+      {
+        title: 'Aurora',
+        type: 'skirt',
+        color: 'Rot',
+        sizes: ['M'],
+        price: '70.00',
+        wasPrice: '89.90',
+        skip: undefined,
+      },
+    ]);
+  },
+);
+
 test("groups Awin's sizes, and keeps the tracked link and the merchant", async () => {
   const row = (id: string, size: string) => ({
     aw_product_id: id,
@@ -150,6 +211,54 @@ test('pages through the Store API, and fails when a page does', async () => {
   ]);
   serve(3);
   await expect(readProducts(url)).rejects.toThrow('answered 500');
+});
+
+test("takes sizes, colours and stock from the Store API's variations, where it lists them", async () => {
+  const product = (id: number, price: string, fields: object) => ({
+    ...{ id, name: 'Aurora', is_in_stock: true, ...fields },
+    prices: { price, currency_code: 'EUR', currency_minor_unit: 2 },
+  });
+  const coat = product(7, '5000', { type: 'variable', categories: [{ name: 'Coats' }] });
+  const variations = [
+    product(8, '5000', { parent: 7, variation: 'Colour: Red, Size: S', is_in_stock: false }),
+    product(9, '6000', { parent: 7, variation: 'Colour: Red, Size: M' }),
+    product(10, '7000', { parent: 7, variation: 'Colour: Blue, dark, Size: L' }),
+  ];
+  const read = (status: number) => {
+    site.pages['/wp-json/wc/store/v1/products'] = (response, { searchParams }) => {
+      const wantsVariations = searchParams.get('type') === 'variation' && searchParams.get('parent') === '7';
+      response
+        .writeHead(wantsVariations ? status : 200, { 'x-wp-totalpages': 1 })
+        .end(JSON.stringify(wantsVariations ? variations : [coat]));
+    };
+    return readProducts(`${site.url}/wp-json/wc/store/v1/products`);
+  };
+  expect(await read(200)).toMatchObject([
+    { type: 'coat', color: 'Red', sizes: ['M'], price: '60.00' },
+    { type: 'coat', color: 'Blue, dark', sizes: ['L'], price: '70.00' },
+  ]);
+  expect(await read(400)).toMatchObject([{ productId: '7', sizes: [], price: '50.00' }]);
+});
+
+test.each(['/*<![CDATA[*/ JSON /*]]>*/', '//<![CDATA[\n[JSON]\n//]]>', '<!-- JSON -->', 'JSON;'])(
+  'reads JSON-LD written as %j, and passes over a copy without a price',
+  async (wrapping) => {
+    const coat = { '@type': 'Product', name: 'Coat', sku: 'c', offers: [{ price: 90 }] };
+    const blocks = [wrapping.replace('JSON', JSON.stringify(coat)), '{"@type": "Product", "name": "Coat"}'];
+    const page = blocks.map((block) => `<script type="application/ld+json">${block}</script>`).join('');
+    expect(await readContent(page)).toMatchObject([{ productId: 'c', price: '90.00' }]);
+  },
+);
+
+test("visits no page that the shop's robots.txt forbids, and none while it cannot be read", async () => {
+  const shop = await startShopSite({ '/robots.txt': 'User-agent: AiOutfitFinder\nDisallow: /*/private' });
+  const pages = ['/en/private', '/en/open'].map((path) => `<url><loc>${shop.url}${path}</loc></url>`);
+  shop.pages['/map'] = `<urlset>${pages.join('')}</urlset>`;
+  expect(await readProducts(`${shop.url}/map`)).toMatchObject([{ skip: { reason: SKIP.forbidden } }]);
+  shop.pages['/robots.txt'] = (response) => response.writeHead(500).end();
+  await expect(readProducts(`${shop.url}/map`)).rejects.toThrow('answered 500');
+  expect(shop.requests).toEqual(['/map', '/robots.txt', '/en/open', '/map', '/robots.txt']);
+  shop.close();
 });
 
 test('reads a product group from the pages of a sitemap, and not the products that they recommend', async () => {

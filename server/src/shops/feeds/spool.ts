@@ -1,10 +1,8 @@
-import { hash, randomUUID } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { readSync } from 'node:fs';
-import { open, unlink } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { ShopError } from '../shop-error';
 import type { FeedRow } from './row';
+import { openScratchFile } from './scratch-file';
 
 /** Gathers the rows of each group, however far apart they lie, on disk: memory holds three numbers a row. */
 export interface Spool {
@@ -18,11 +16,7 @@ const WRITE_SIZE = 256 * 1024;
 const LARGEST_GROUP = 20_000;
 
 export async function openSpool(): Promise<Spool> {
-  const path = join(tmpdir(), `outfit-finder-feed-${randomUUID()}`);
-  const file = await open(path, 'wx+', 0o600);
-  // The open file outlives its name, so even a killed import leaves nothing behind.
-  await unlink(path);
-
+  const file = await openScratchFile();
   const lastRowOfGroup = new Map<string, number>();
   const previousRow: number[] = [];
   const offsets = [0];

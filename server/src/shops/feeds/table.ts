@@ -7,6 +7,7 @@ import type { FeedText } from './document';
 import { unknownLayout } from './layouts/flat';
 import { shopifyCsv } from './layouts/shopify';
 import { wooCommerceCsv } from './layouts/woocommerce';
+import { wooCommerceColumns } from './layouts/woocommerce-columns';
 import { type FeedRow, lacking, type Layout } from './row';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
@@ -24,18 +25,20 @@ interface Header {
 
 const nameOf = (title: string): string => squeeze(title.replace(/^\W*g:/i, ''));
 
+const namesOf = (titles: string[], layout: Layout): string[] =>
+  (layout === wooCommerceCsv && wooCommerceColumns(titles)) || titles.map(nameOf);
+
 /** The line and separator under which some layout finds the most of what it needs. */
 function findHeader(head: string, flat: Layout): Header {
   const candidates = head.split(/\r\n|\n|\r/, LINES_ABOVE_HEADER).flatMap((text, line) =>
     DELIMITERS.flatMap((delimiter) => {
-      const titles = text.split(delimiter);
-      const names = new Set(titles.map(nameOf));
-      const layouts = [
-        flat,
-        ...(names.has('handle') || names.has('urlhandle') ? [shopifyCsv] : []),
-        wooCommerceCsv,
-      ];
-      return layouts.map((layout) => ({ line, delimiter, titles, layout, lacks: lacking(layout, names) }));
+      const titles = text.match(new RegExp(`(?:"[^"]*"|[^${delimiter}])+`, 'g')) ?? [];
+      return [flat, shopifyCsv, wooCommerceCsv].flatMap((layout) => {
+        const lacks = lacking(layout, new Set(namesOf(titles, layout)));
+        // A feed that merely shares a heading with a shop's export is told what --map can mend.
+        const isUnlike = layout !== flat && (lacks.length > 1 || lacks.includes('Handle'));
+        return isUnlike ? [] : { line, delimiter, titles, layout, lacks };
+      });
     }),
   );
   const width = ({ titles }: Header): number =>
@@ -78,22 +81,26 @@ export async function* tableRows(text: FeedText, flat: Layout): AsyncGenerator<F
   // A failure destroys the parser with its error, which the loop below then meets.
   pipeline(Readable.from(fromHeader(), { objectMode: false }), parser, () => {});
 
+  let headings: string[] = [];
   let names: string[] | undefined;
   let fewestCells = Infinity;
+  let shortestLine = Infinity;
   let lastIsShortest = false;
   let number = line;
   try {
     for await (const values of parser as AsyncIterable<string[]>) {
       number++;
       if (!names) {
-        names = values.map(nameOf);
+        headings = values.map(nameOf);
+        names = namesOf(values, layout);
         checkHeader(names);
         continue;
       }
       const header = names;
-      lastIsShortest =
-        values.some(isFilled) && values.length < Math.min(fewestCells, header.findLastIndex(Boolean) + 1);
-      if (values.filter(isFilled).length < 2 || values.every((value, at) => nameOf(value) === header[at]))
+      const isBlank = !values.some(isFilled);
+      lastIsShortest = !isBlank && values.length < Math.min(shortestLine, header.findLastIndex(Boolean) + 1);
+      if (!isBlank) shortestLine = Math.min(shortestLine, values.length);
+      if (values.filter(isFilled).length < 2 || values.every((value, at) => nameOf(value) === headings[at]))
         continue;
       if (
         delimiter === '\t' &&

@@ -28,13 +28,9 @@ export function groupOf(row: FeedRow): string {
 }
 
 function withParent(row: FeedRow, parent: FeedRow): FeedRow {
-  const options = Array.from(
-    { length: Math.max(row.options?.length ?? 0, parent.options?.length ?? 0) },
-    (_, place) => ({
-      ...parent.options?.[place],
-      ...row.options?.[place],
-    }),
-  );
+  const inherited = parent.options ?? [];
+  const own = row.options?.map(({ name, value }, place) => ({ name: name ?? inherited[place]?.name, value }));
+  const options = [...(own ?? []), ...inherited].filter(({ value }) => value);
   const option = (name: RegExp): string | undefined =>
     options.find((candidate) => name.test(fold(candidate.name ?? '')))?.value;
   return { color: option(COLOR_OPTION), size: option(SIZE_OPTION), ...parent, ...row };
@@ -54,9 +50,11 @@ export function splitBy(rows: readonly FeedRow[], keyOf: (row: FeedRow) => strin
  * under a name, the pictures tell the colours apart.
  */
 export function colorwaysOf(group: readonly FeedRow[]): Map<string, FeedRow[]> {
-  const parents = group.filter((row) => row.isParent).sort((a, b) => Number(!a.title) - Number(!b.title));
+  const hasVariants = group.some((row) => !row.mayBeParent);
+  const isParent = (row: FeedRow): boolean => Boolean(row.isParent || (row.mayBeParent && hasVariants));
+  const parents = group.filter(isParent).sort((a, b) => Number(!a.title) - Number(!b.title));
   const parent = parents.reduce((merged, row) => ({ ...row, ...merged }), {});
-  const rows = group.filter((row) => !row.isParent).map((row) => withParent(row, parent));
+  const rows = group.filter((row) => !isParent(row)).map((row) => withParent(row, parent));
   const colorways = new Map<string, FeedRow[]>();
   for (const [color, sizes] of splitBy(rows, (row) => squeeze(plainText(row.color, 100)))) {
     const distinctSizes = new Set(sizes.map((row) => row.size)).size;

@@ -1,10 +1,11 @@
 import { Parser } from 'htmlparser2';
-import { squeeze } from '../rules/text';
+import { squeeze, STYLING_TAGS } from '../rules/text';
 import { cutOff, ShopError } from '../shop-error';
 import { chunksOf, DEEPEST_NESTING, type FeedText, LONGEST_RECORD } from './document';
 import type { Cells } from './row';
 
 const GOOGLE_NAMESPACE = /^https?:\/\/base\.google\.com\/ns\/1\.0\/?$/;
+const STYLING = new RegExp(`^(${STYLING_TAGS})$`);
 
 /**
  * Each element named in `recordNames`, flattened. A nested value keeps its parents' names, so that
@@ -25,7 +26,9 @@ export async function* xmlRecords(text: FeedText, recordNames: readonly string[]
         .map((element) => element.name)
         .join('') + suffix;
     const cells = open.at(-1)?.isGoogle ? record.google : record.plain;
-    if (!cells.get(name)) cells.set(name, value.trim());
+    const earlier = cells.get(name);
+    if (!earlier) cells.set(name, value.trim());
+    else if (name === 'size') cells.set(name, `${earlier}, ${value.trim()}`);
   }
 
   const parser = new Parser(
@@ -57,7 +60,8 @@ export async function* xmlRecords(text: FeedText, recordNames: readonly string[]
           sinceLastRecord = 0;
         }
         keep('', open.at(-1)?.text ?? '');
-        open.pop();
+        const { name = '', text = '' } = open.pop() ?? {};
+        if (record && STYLING.test(name)) open.at(-1)!.text += text || ' ';
       },
     },
     { xmlMode: true },

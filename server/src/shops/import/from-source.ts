@@ -56,6 +56,7 @@ async function importFeed(
   progress(`Reading ${known?.name ?? 'the feed'}`);
   const feed = await readFeed(source, settings, {
     signal,
+    onWarning: progress,
     onRows: (rows) => tell(() => `Read ${counted(rows, 'row')}`),
   });
   const pictures = feedPictures(source, settings, signal);

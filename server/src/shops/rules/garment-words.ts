@@ -14,7 +14,8 @@ export const HEAD_LAST: Partial<Record<Meaning, string>> = {
     'top topwear knits knitwear jersey tunic bodysuit camisole kurta kurti *oberteil overdel topp トップス 上衣 상의',
   t_shirt: 't_shirt tshirt tee tişört t_paita tシャツ t恤 티셔츠 футболка футболки koszulka tričko',
   tank_top: 'tank tank_top tanktop vest_top cami singlet タンクトップ 背心 майка',
-  shirt: 'shirt *hemd *skjorte *skjorta gömlek シャツ 衬衫 襯衫 셔츠 рубашка рубашки koszula košile',
+  shirt:
+    'shirt button_up button_down *hemd *skjorte *skjorta gömlek シャツ 衬衫 襯衫 셔츠 рубашка рубашки koszula košile',
   blouse: 'blouse *bluse blus bluz ブラウス 블라우스 блузка блузки bluzka',
   polo: 'polo polo_shirt poloshirt polo_t_shirt ポロシャツ',
   sweater:
@@ -81,7 +82,7 @@ export const HEAD_LAST: Partial<Record<Meaning, string>> = {
   earrings: 'earring *ohrring oorbellen ørering örhängen küpe ピアス 耳环 귀걸이 серьги',
   ring: 'ring yüzük 指輪 戒指 반지 кольцо',
   socks: 'sock *socke sokken strumpor çorap 靴下 袜 양말 носки',
-  underwear: `underwear innerwear lingerie intimates bra bralette brief boxer boxer_shorts boxershorts trunk thong knickers panty panties
+  underwear: `underwear undergarment innerwear lingerie intimates bra bralette brief boxer boxer_shorts boxershorts trunk thong knickers panty panties
     underpants undershirt shapewear hosiery pantyhose stockings sleepwear nightwear pyjama pajama pyjama_pants pajama_pants pyjama_top
     pyjama_bottoms nightgown nightdress bathrobe dressing_gown swimwear swimsuit bikini bikini_top bikini_bottom tankini swim_shorts
     *unterwäsche *unterhose *unterhemd *strumpfhose nachthemd schlafanzug bademantel bademode badeanzug badehose bh ondergoed
@@ -90,6 +91,7 @@ export const HEAD_LAST: Partial<Record<Meaning, string>> = {
   not_clothing: `mug sticker magnet poster candle blanket towel cushion pillow bottle cooler book ebook album dvd gift_card giftcard
     voucher donation perfume parfum fragrance eau_de_toilette deodorant lipstick shampoo lotion serum makeup cosmetics beauty
     electronics furniture homeware lamp floodlight television tv monitor headphone charger phone_case yoga_mat toy keychain keyring key_ring
+    notebook soap skincare toiletries home_accessories luggage_tag skis snowboards bindings helmet headlamp
     sleeping_bag shoe_care shoe_polish hanger gutschein tasse kerze kissen gavekort cadeaubon ギフトカード 香水`,
   noise: 'short_sleeve short_sleeved tie_dye cap_sleeve boot_cut pull_on high_top low_top top_handle',
 };

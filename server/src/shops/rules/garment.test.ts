@@ -20,6 +20,9 @@ test.each([
   ['Canvas tote', 'Accessories', 'bag', 'tote'],
   ['Racer tank', 'Women > Tops > Bras & Tanks', 'top', 'tank_top'],
   ['Tiger', 'Home > Women > Coats & Jackets', 'outerwear', undefined],
+  ['Aurora', '196', 'accessory', 'necklace'],
+  ['Block button up', '', 'top', 'shirt'],
+  ['Powder jacket', 'Snowboard > Jackets', 'outerwear', undefined],
   ['Aurora', 'New in', undefined, undefined],
 ])('knows %s under "%s"', (title, path, category, type) =>
   expect(classifyGarment(title, [path])).toEqual({ category, type }),
@@ -28,6 +31,8 @@ test.each([
 test.each([
   ['Lace bra', '', SKIP.underwear],
   ['Cotton shorts', 'Men > Underwear > Shorts', SKIP.underwear],
+  ['Aurora', '211', SKIP.underwear],
+  ['Aurora', '696 - Home & Garden > Decor', SKIP.notClothing],
   ['Soutien-gorge', '', SKIP.underwear],
   ['Anchor mug', 'Clothing > Tops', SKIP.notClothing],
   ['Aurora', 'Home & Garden > Decor', SKIP.notClothing],
@@ -46,6 +51,7 @@ test.each([
   [{ gender: 'male', ageGroup: 'toddler' }, 'children'],
   [{ productType: 'Baby > Tops' }, 'children'],
   [{ productType: 'Kids > Unisex > Tops' }, 'children'],
+  [{ category: '182' }, 'children'],
   [{ size: '3-4 Y' }, 'children'],
 ])('tells who %j is for', (row, wearer) => expect(wearerOf(row)).toBe(wearer));
 

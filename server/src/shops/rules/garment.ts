@@ -1,5 +1,6 @@
 import { type Category, CATEGORY_OF_TYPE, type GarmentType } from '@outfit/contract';
 import { HEAD_FIRST, HEAD_LAST, type Meaning } from './garment-words';
+import { GOOGLE_OTHER_GOODS, MEANING_OF_GOOGLE_ID } from './google-categories';
 import { SKIP, type Skip } from './skip';
 import { fold, wordSet } from './text';
 
@@ -72,18 +73,9 @@ function shelfMeaning(shelf: string): Meaning | undefined {
   return categories.size === 1 && category ? `any_${category}` : undefined;
 }
 
-// prettier-ignore
-const GOOGLE_CATEGORY_IDS: Record<string, Meaning> = {
-  212: 'any_top', 204: 'any_bottom', 207: 'shorts', 1581: 'skirt', 2271: 'any_dress', 5250: 'jumpsuit', 203: 'any_outerwear',
-  5598: 'any_outerwear', 1831: 'vest', 187: 'any_shoes', 167: 'any_accessory', 169: 'belt', 173: 'any_accessory', 177: 'scarf',
-  178: 'sunglasses', 188: 'any_accessory', 201: 'watch', 3032: 'any_bag', 100: 'backpack', 213: 'underwear',
-};
-
-const GOOGLE_OTHER_GOODS =
-  /^(animals|arts & entertainment|business & industrial|cameras & optics|electronics|food, beverages|furniture|hardware|health & beauty|home & garden|media|office supplies|software|toys & games|vehicles & parts)\b(?!.*(glasses|watch))/;
-
 function pathMeanings(path: string): Meaning[] {
-  if (/^\d+$/.test(path)) return GOOGLE_CATEGORY_IDS[path] ? [GOOGLE_CATEGORY_IDS[path]] : [];
+  const byId = MEANING_OF_GOOGLE_ID.get(Number(path));
+  if (byId) return [byId];
   if (GOOGLE_OTHER_GOODS.test(path)) return ['not_clothing'];
   return path.split(/[>/|»]/).flatMap((shelf) => shelfMeaning(shelf) ?? []);
 }

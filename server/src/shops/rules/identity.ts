@@ -9,7 +9,7 @@ export function gtinKeys(text: string | undefined): string[] {
   return (
     (text ?? '')
       .split(/[;,|]/)
-      .map((code) => code.replace(/^\s*(\w+:|')|\.0$|[\s-]/g, ''))
+      .map((code) => code.replace(/^\s*(\w+:|')|[\s-]/g, ''))
       // Eleven digits are a UPC whose leading zero a spreadsheet dropped.
       .filter((code) => /^(\d{8}|\d{11,14})$/.test(code))
       .map((code) => code.padStart(14, '0'))

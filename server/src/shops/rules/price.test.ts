@@ -19,6 +19,10 @@ test.each([
   ['250.000 VND', '250000', 'VND'],
   ['1.250.000 CLP', '1250000', 'CLP'],
   ['١٬٢٩٩٫٥٠ SAR', '1299.50', 'SAR'],
+  ['1.299900e+03 EUR', '1299.90', 'EUR'],
+  ['1.25E7 VND', '12500000', 'VND'],
+  ['NZ$49.90', '49.90', 'NZD'],
+  ['129.50 ر.س', '129.50', 'SAR'],
   ['19.989999 usd', '19.99', 'USD'],
 ])('reads %s', (text, amount, currency) => expect(parsePrice(text)).toEqual({ amount, currency }));
 
@@ -27,13 +31,16 @@ test.each([
   '10 - 20 EUR',
   'from 10 EUR',
   '1.2k',
-  '1.30E+03',
   '12.05.2030',
   '1,2,3',
   '20%',
   '10 ABC',
   'free',
 ])('refuses %s', (text) => expect(parsePrice(text)).toEqual({ reason: SKIP.badPrice, value: text }));
+
+test('names a price that has lost digits to its exponent', () => {
+  expect(parsePrice('1.30E+03')).toMatchObject({ reason: SKIP.roundedPrice });
+});
 
 test('reads three digits after a lone point only with evidence', () => {
   expect(parsePrice('1.600 EUR')).toMatchObject({ reason: SKIP.ambiguousPrice });
@@ -88,6 +95,12 @@ test.each([
   [{ saleDates: '2030-06-01T00:00Z/2030-06-15T13:00+02:00' }, '80.00'],
   [{ saleDates: '2030-06-16/2030-07-01' }, '80.00'],
   [{ saleStart: '2030-06-01 0:00:00', saleEnd: '30.06.2030' }, '60.00'],
+  [{ saleDates: '2030/06/01/2030/06/30' }, '60.00'],
+  [{ saleDates: '14/06/2030 - 30/06/2030' }, '60.00'],
+  [{ saleDates: '2030-06-01T00:00Z, 2030-06-14T00:00Z' }, '80.00'],
+  [{ saleDates: '/' }, '60.00'],
+  [{ saleStart: '47649', saleEnd: '47649' }, '60.00'],
+  [{ saleEnd: '47649.25' }, '80.00'],
   [{ saleEnd: '01/02/2030' }, '80.00'],
 ])('applies the sale window %j', (dates, price) => expect(onSale(dates)).toMatchObject({ price }));
 

@@ -1,4 +1,5 @@
 import { SKIP, type Skip } from './skip';
+import { withoutExponent } from './spreadsheet';
 
 export type DecimalMark = '.' | ',';
 
@@ -23,7 +24,9 @@ const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 const SIGNS = new Map(Object.entries({
   '€': 'EUR', euro: 'EUR', '£': 'GBP', '₹': 'INR', '₩': 'KRW', '원': 'KRW', '円': 'JPY', '₺': 'TRY', tl: 'TRY', '₽': 'RUB', руб: 'RUB',
   '₴': 'UAH', грн: 'UAH', '₪': 'ILS', '₫': 'VND', '฿': 'THB', '₱': 'PHP', zł: 'PLN', kč: 'CZK', ft: 'HUF', lei: 'RON', rp: 'IDR',
-  rm: 'MYR', r$: 'BRL', us$: 'USD', ca$: 'CAD', a$: 'AUD', au$: 'AUD', $: '', '¥': '', '元': '', kr: '', rs: '', fr: '', '': '',
+  rm: 'MYR', r$: 'BRL', us$: 'USD', ca$: 'CAD', a$: 'AUD', au$: 'AUD', c$: 'CAD', nz$: 'NZD', hk$: 'HKD', s$: 'SGD', nt$: 'TWD', mx$: 'MXN',
+  euros: 'EUR', zl: 'PLN', лв: 'BGN', din: 'RSD', đ: 'VND', rmb: 'CNY', '৳': 'BDT', '₦': 'NGN', '₸': 'KZT', 's/': 'PEN', ksh: 'KES', kd: 'KWD',
+  رس: 'SAR', دإ: 'AED', جم: 'EGP', دك: 'KWD', r: '', р: '', $: '', '¥': '', '元': '', kr: '', rs: '', fr: '', '': '',
 }));
 
 /** Priced in whole units, whatever their official minor unit. */
@@ -92,8 +95,9 @@ function readNumber(number: string, context: PriceContext): string | Skip {
 const PRICE = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’ ]*\d)?)(?:[.,/][-–])?(\D*)$/u;
 
 export function parsePrice(text: string, context: PriceContext = {}): ParsedPrice | Skip {
-  const [, before = '', number, after = ''] =
-    PRICE.exec(westernDigits(text.length > 60 ? '' : text).trim()) ?? [];
+  const written = withoutExponent(westernDigits(text.length > 60 ? '' : text).trim(), 2);
+  if (written === undefined) return { reason: SKIP.roundedPrice, value: text };
+  const [, before = '', number, after = ''] = PRICE.exec(written) ?? [];
   const labels = [after, before].map((label) => label.replace(/[\s.']/g, ''));
   if (!number || labels.some((label) => !currencyOf(label) && !SIGNS.has(label.toLowerCase()))) {
     return { reason: SKIP.badPrice, value: text };

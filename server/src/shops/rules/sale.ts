@@ -3,6 +3,7 @@ import { DateTime } from 'luxon';
 import type { FeedRow } from '../feeds/row';
 import { currencyOf, type ParsedPrice, parsePrice, type PriceContext } from './price';
 import { isSkip, SKIP, type Skip } from './skip';
+import { withoutDaySerial } from './spreadsheet';
 
 export interface Pricing {
   price: string;
@@ -38,9 +39,13 @@ function readingsOf(text: string, edge: 'startOf' | 'endOf'): number[] {
       .replace(/ (?=[+-])| UTC$/, ''),
     IN_UTC,
   );
-  const dates = iso.isValid
-    ? [iso]
-    : DAY_FORMATS.flatMap((day) => TIME_FORMATS.map((time) => DateTime.fromFormat(text, day + time, IN_UTC)));
+  // ISO 8601 also allows a bare year or hour, which no sale means.
+  const dates =
+    iso.isValid && /^\d{4}-?\d\d-?\d\d/.test(text)
+      ? [iso]
+      : DAY_FORMATS.flatMap((day) =>
+          TIME_FORMATS.map((time) => DateTime.fromFormat(text, day + time, IN_UTC)),
+        );
   return dates
     .filter((date) => date.isValid && date.year >= 1970 && date.year <= 9999)
     .map((date) => (/[:T]\d/.test(text) ? date : date[edge]('day')).toMillis());
@@ -52,16 +57,24 @@ const knownDates = new Map<string, number[]>();
 function instantsOf(text: string | undefined, edge: 'startOf' | 'endOf'): number[] {
   if (!text) return [edge === 'startOf' ? -Infinity : Infinity];
   if (knownDates.size > 1000) knownDates.clear();
-  const instants = knownDates.get(edge + text) ?? readingsOf(text, edge);
+  const instants = knownDates.get(edge + text) ?? readingsOf(withoutDaySerial(text), edge);
   knownDates.set(edge + text, instants);
   return instants;
+}
+
+/** Google's `start/end`, whose dates may hold slashes themselves or be parted by a comma or a dash. */
+function edgesOf(range: string): string[] {
+  const parted = range.split(/\s[-–/]\s|,(?=\s*\d{4}-)/);
+  const parts = parted.length === 2 ? parted : range.split('/');
+  const half = Math.ceil(parts.length / 2);
+  return [parts.slice(0, half), parts.slice(half)].map((edge) => edge.join('/').trim());
 }
 
 function saleWindow(
   { saleDates, saleStart, saleEnd }: FeedRow,
   now: Date,
 ): { open: boolean; endsAt?: Date } | Skip {
-  const [start, end] = saleDates?.split('/').map((date) => date.trim()) ?? [saleStart, saleEnd];
+  const [start, end] = saleDates ? edgesOf(saleDates) : [saleStart, saleEnd];
   const ends = instantsOf(end, 'endOf');
   const verdicts = new Set(
     instantsOf(start, 'startOf').flatMap((from) => ends.map((to) => from <= +now && +now <= to)),

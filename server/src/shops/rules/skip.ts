@@ -3,6 +3,7 @@ import type { SkipCount } from '../types';
 export const SKIP = {
   malformed: 'malformed row',
   encoding: 'text is not UTF-8 (give --encoding)',
+  forbidden: "page is forbidden by the shop's robots.txt",
   unpublished: 'not published',
   noTitle: 'no title',
   notClothing: 'not clothing',
@@ -10,6 +11,7 @@ export const SKIP = {
   children: "children's wear",
   noPrice: 'no price above zero',
   badPrice: 'unreadable price',
+  roundedPrice: 'price was rounded by a spreadsheet (format its column as text)',
   ambiguousPrice: 'ambiguous price (give --decimal)',
   badSaleDates: 'unreadable sale dates (write YYYY-MM-DD)',
   noCurrency: 'no currency (give --currency)',

@@ -1,8 +1,13 @@
 import { decodeHTMLStrict } from 'entities';
 
-/** One line of storable text. Shops often escape titles as HTML even outside HTML. */
+/** Tags that style text. Others stay, since a title may hold `<3` or a size in angle brackets. */
+export const STYLING_TAGS = 'b|i|u|em|strong|span|font|small|mark|sub|sup|br|p|div|h[1-6]';
+const TAG = new RegExp(`</?(?:${STYLING_TAGS})(?:\\s[^<>]{0,300}|/)?>|<a\\s[^<>]{0,300}>|</a>`, 'gi');
+
+/** One line of storable text. Shops often write titles in HTML even outside HTML, and escape them twice. */
 export const plainText = (value: string | undefined, maxLength: number): string =>
-  decodeHTMLStrict(value ?? '')
+  decodeHTMLStrict(value?.replaceAll('&amp;', '&') ?? '')
+    .replace(TAG, (tag) => (/^<\/?(br|p|div|h\d)/i.test(tag) ? ' ' : ''))
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .normalize()

@@ -1,5 +1,6 @@
 import type { Department } from '@outfit/contract';
 import type { FeedRow } from '../feeds/row';
+import { GOOGLE_BABY_IDS } from './google-categories';
 import { fold, wordSet } from './text';
 
 const wordsLike = (words: string, unspaced: string): RegExp =>
@@ -25,7 +26,7 @@ const CHILDREN = wordsLike(
 );
 /** In a title these are as often a slogan or a colour, so they count only in a field of their own. */
 const CHILD_LABEL =
-  /(?:^|[>|,/])\s*(?:baby(?:\s*(?:&|and|clothing|clothes|boy|girl).*)?|kid|girl|boy|junge|barn|182)\s*(?:$|[>|,/])/;
+  /(?:^|[>|,/])\s*(?:baby(?:\s*(?:&|and|clothing|clothes|boy|girl).*)?|kid|girl|boy|junge|barn)\s*(?:$|[>|,/])/;
 const CHILD_SIZE =
   /^(?:\d{1,2}\s*[-–/]\s*)?\d{1,2}\s*(?:y|yrs?|years?|months?|mths?|jahre|monate|ans|mois|anos|meses|ar|mdr)$|^[2-5]t$|^(?:116|122|128|134|146)$/;
 
@@ -54,6 +55,7 @@ export function wearerOf(row: FeedRow): Department | 'children' | undefined {
   const saysChildren =
     isForChildren(ageGroup) ||
     fields.some(isForChildren) ||
+    GOOGLE_BABY_IDS.has(Number(row.category)) ||
     (CHILDREN.test(title) && !namesAdults(title)) ||
     CHILD_SIZE.test(fold(row.size ?? ''));
   if (saysChildren && !ageGroup.startsWith('adult')) return 'children';

@@ -1,4 +1,5 @@
 import { ShopError } from '../../shop-error';
+import { SKIP } from '../../rules/skip';
 import { plainText, squeeze } from '../../rules/text';
 import { type FeedRow, type Field, FIELDS, firstOf, type Layout } from '../row';
 
@@ -51,6 +52,8 @@ export function flatLayout(mapping: Record<string, string> = {}): Layout {
       const row: FeedRow = {};
       for (const [field, names] of fields) row[field] = firstOf(cells, ...names);
       if (cells.get('isforsale') === '0') row.availability = 'unavailable';
+      if (/^(archived|draft|staging|hidden)$/i.test(firstOf(cells, 'status', 'visibility') ?? ''))
+        row.skip = { reason: SKIP.unpublished };
       return [row];
     },
   };

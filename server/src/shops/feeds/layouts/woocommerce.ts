@@ -65,6 +65,9 @@ const Names = z.array(z.object({ name: z.string() })).default([]);
 export const WooCommerceProduct = z.object({
   id: jsonText,
   parent: jsonText,
+  type: jsonText,
+  /** Such as `Colour: Blue, Size: M`. */
+  variation: jsonText,
   name: jsonText,
   permalink: jsonText,
   is_in_stock: jsonText,
@@ -86,6 +89,12 @@ export const WooCommerceProduct = z.object({
 const joined = (named: z.infer<typeof Names>, separator: string): string | undefined =>
   named.map(({ name }) => name).join(separator) || undefined;
 
+const variedOptions = (variation = ''): NonNullable<FeedRow['options']> =>
+  variation.split(/, (?=[^,:]+: )/).flatMap((option) => {
+    const [, name, value] = /^([^:]+): (.+)/.exec(option) ?? [];
+    return value ? { name, value } : [];
+  });
+
 export function wooCommerceRows(product: z.infer<typeof WooCommerceProduct>): FeedRow[] {
   const {
     price,
@@ -97,6 +106,7 @@ export function wooCommerceRows(product: z.infer<typeof WooCommerceProduct>): Fe
     {
       id: product.id,
       groupId: Number(product.parent) ? product.parent : product.id,
+      mayBeParent: product.type === 'variable' || undefined,
       title: product.name,
       brand: product.brands[0]?.name,
       link: product.permalink,
@@ -108,10 +118,13 @@ export function wooCommerceRows(product: z.infer<typeof WooCommerceProduct>): Fe
       availability: product.is_in_stock,
       productType: joined(product.categories, ' > '),
       tags: joined(product.tags, ', '),
-      // The list does not say which variations are in stock, so their sizes are not claimed.
-      options: product.attributes
-        .filter((attribute) => !attribute.has_variations)
-        .map(({ name, terms }) => ({ name, value: joined(terms, ', ') })),
+      options: [
+        ...variedOptions(product.variation),
+        // Which of the varied values are in stock is known only from the variations themselves.
+        ...product.attributes
+          .filter((attribute) => !attribute.has_variations)
+          .map(({ name, terms }) => ({ name, value: joined(terms, ', ') })),
+      ],
     },
   ];
 }
