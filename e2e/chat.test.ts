@@ -1,8 +1,9 @@
-import { SYNC_ROUTES } from '@outfit/contract';
+import { listChatMessages, listChatThreads, SYNC_ROUTES } from '@outfit/contract';
 import { afterAll, expect, test } from 'vitest';
 import { FULL_WARDROBE } from '../server/test/support/wardrobes';
 import { startWeatherServer } from '../server/test/support/weather';
 import { openTab, press, startTestApp } from './support';
+import { drawnShirt, givePhoto } from './support/scanning';
 
 const weather = await startWeatherServer((day) => ({ temperature_2m_max: [9, 13.6][day] ?? 25 }));
 const app = await startTestApp({ WEATHER_URL: weather.url });
@@ -55,6 +56,27 @@ test('a message whose reply is lost shows a retry, and is answered once', async 
   await press(page, /^What to wear to a meeting tomorrow\?, /);
   await page.getByTestId('stylebook-card').nth(1).waitFor();
   expect(await page.getByTestId('reply').count()).toBe(2);
+});
+
+test('a restart keeps a message that was not sent, its photo, and what was typed since', async () => {
+  await page.route('**/chat/images', (route) => route.abort(), { times: 1 });
+  await press(page, 'Attach a photo');
+  await givePhoto(page, 'Choose photo', await drawnShirt());
+  await press(page, 'Where can I buy this?');
+  await page.getByRole('button', { name: 'Not sent. Try again' }).waitFor();
+  const box = page.getByRole('textbox', { name: 'Message' }).last();
+  await box.fill('and shoes');
+  await press(page, 'Back');
+
+  await page.reload();
+  await openTab(page, 'Chat');
+  await press(page, /^What to wear to a meeting tomorrow\?, /);
+  await press(page, 'Not sent. Try again');
+  await page.getByTestId('reply').nth(2).waitFor();
+  expect(await box.inputValue()).toBe('and shoes');
+  const { threads } = await user.call(listChatThreads);
+  const { messages } = await user.call(listChatMessages, { params: { id: threads[0]!.id } });
+  expect(messages.at(-2)).toMatchObject({ text: 'Where can I buy this?', imageUri: expect.any(String) });
 });
 
 test('offline, sending is blocked with a notice and the text is kept', async () => {

@@ -1,5 +1,6 @@
 import { showLanguage } from '../i18n';
 import type { AppStore } from '../store';
+import { keepUnsentChat } from '../store/chatOutbox';
 import { accountClosed, accountOpened } from '../store/deviceSlice';
 import { keepRecordsInStep } from '../store/records/service';
 import { keepScansMoving } from '../store/scans/service';
@@ -24,6 +25,7 @@ const ACCOUNT_SERVICES: AccountService[] = [
   keepRecordsInStep,
   keepPreferencesInStep,
   keepNotificationsInStep,
+  keepUnsentChat,
 ];
 
 /** True while someone is signed in whose data on this device failed to load. */

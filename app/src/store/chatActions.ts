@@ -14,12 +14,10 @@ import type { Photo } from '../services/photos';
 import { showError } from '../services/prompts';
 import { knownWhereabouts } from '../services/whereabouts';
 import { selectCurrency, selectProfile, selectUnits } from './accountSlice';
+import { unsentPhotos } from './chatOutbox';
 import { messageChanged, threadRemoved } from './chatSlice';
 import { selectUserId } from './deviceSlice';
 import { syncRecords } from './records';
-
-/** Files cannot lie in the store. Kept by message id until the message is sent. */
-const unsentPhotos = new Map<string, Photo>();
 
 /** The stylist answers without the newest edits rather than not at all. */
 const syncIfPossible = (): Promise<void> => syncRecords().catch(() => undefined);
@@ -53,7 +51,6 @@ export const deliver =
       const { stylebook, ...reply } = await call(sendChatMessage, { params: { id: threadId }, body });
       const stylebookId = Stylebook.safeParse(stylebook).data?.id ?? null;
       if (stylebookId) await syncIfPossible();
-      unsentPhotos.delete(id);
       show({ ...message, status: 'sent', createdAt: reply.createdAt });
       show({ ...reply, stylebookId });
     } catch (error) {

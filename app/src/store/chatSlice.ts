@@ -1,5 +1,5 @@
 import type { ChatMessage, ChatThread } from '@outfit/contract';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 interface ChatState {
   /** Null until they have been fetched. */
@@ -49,18 +49,29 @@ export const chatSlice = createSlice({
     threadRemoved(state, { payload }: PayloadAction<string>) {
       state.threads &&= state.threads.filter(({ id }) => id !== payload);
       delete state.messages[payload];
+      delete state.drafts[payload];
     },
     draftChanged(state, { payload }: PayloadAction<{ key: string; text: string }>) {
-      state.drafts[payload.key] = payload.text;
+      if (payload.text) state.drafts[payload.key] = payload.text;
+      else delete state.drafts[payload.key];
     },
   },
   selectors: {
     selectThreads: (state) => state.threads,
     selectMessages: (state, threadId: string) => state.messages[threadId],
     selectDraft: (state, key: string) => state.drafts[key] ?? '',
+    selectDrafts: (state) => state.drafts,
+    selectUnsentMessages: createSelector(
+      (state: ChatState) => state.messages,
+      (byThread) =>
+        Object.values(byThread).flatMap((messages = []) =>
+          messages.filter(({ status }) => status !== 'sent'),
+        ),
+    ),
   },
 });
 
 export const { threadsLoaded, messagesLoaded, messageChanged, threadRemoved, draftChanged } =
   chatSlice.actions;
-export const { selectThreads, selectMessages, selectDraft } = chatSlice.selectors;
+export const { selectThreads, selectMessages, selectDraft, selectDrafts, selectUnsentMessages } =
+  chatSlice.selectors;

@@ -2,6 +2,7 @@ import { deleteAccount, endSession } from '@outfit/contract';
 import { i18n, showLanguage } from '../../i18n';
 import type { AppStore, RootState } from '../../store';
 import { selectUnsentPreferences } from '../../store/accountSlice';
+import { selectUnsentMessages } from '../../store/chatSlice';
 import { selectUnsentCount } from '../../store/records/selectors';
 import { selectUnsentScanCount } from '../../store/scans/slice';
 import { call } from '../api';
@@ -10,7 +11,7 @@ import { currentSession, setSession } from '../session';
 import { forgetDeviceData } from './deviceData';
 
 export const hasUnsentWork = (state: RootState): boolean =>
-  selectUnsentCount(state) + selectUnsentScanCount(state) > 0 ||
+  selectUnsentCount(state) + selectUnsentScanCount(state) + selectUnsentMessages(state).length > 0 ||
   Object.keys(selectUnsentPreferences(state)).length > 0;
 
 async function clearDevice(farewell?: Promise<unknown>): Promise<void> {
