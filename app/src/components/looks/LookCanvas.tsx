@@ -1,12 +1,14 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { radius, space, themedStyles } from '../../styles/theme';
 import { DirectionView } from '../common/DirectionView';
 import { Text } from '../common/Text';
 import { CanvasPiece } from './CanvasPiece';
 import { CANVAS_RATIO } from './layout';
 import { pieceKey, withPlacement } from './lookDraft';
+import { useCanvasGesture } from './useCanvasGesture';
 import type { LookDraft } from './useLookDraft';
 
 interface Props {
@@ -24,6 +26,16 @@ export function LookCanvas({
   const styles = useStyles();
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
+  const { gesture, held } = useCanvasGesture({
+    width,
+    pieces: useMemo(
+      () => shown.map(({ piece, placement }) => ({ key: pieceKey(piece), placement })),
+      [shown],
+    ),
+    selectedKey,
+    onSelect,
+    onPlace: (key, placement) => change(withPlacement(shown, key, placement)),
+  });
   return (
     <View
       style={styles.stage}
@@ -39,25 +51,34 @@ export function LookCanvas({
           aria-label={t('looks.look')}
           style={[styles.canvas, { width, height: width / CANVAS_RATIO }, shuffling && styles.waiting]}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={() => onSelect()} style={StyleSheet.absoluteFill} />
-          {shown.length === 0 && (
-            <Text color="onAccent" centered style={styles.hint}>
-              {t('looks.emptyHint')}
-            </Text>
-          )}
-          {shown.map((each) => {
-            const key = pieceKey(each.piece);
-            return (
-              <CanvasPiece
-                key={key}
-                shown={each}
-                canvasWidth={width}
-                selected={key === selectedKey}
-                onSelect={() => onSelect(key)}
-                onPlace={(placement) => change(withPlacement(shown, key, placement))}
+          <GestureDetector gesture={gesture}>
+            <View collapsable={false} style={styles.surface}>
+              <Pressable
+                aria-hidden
+                tabIndex={-1}
+                onPress={() => onSelect()}
+                style={StyleSheet.absoluteFill}
               />
-            );
-          })}
+              {shown.length === 0 && (
+                <Text color="onAccent" centered style={styles.hint}>
+                  {t('looks.emptyHint')}
+                </Text>
+              )}
+              {shown.map((each) => {
+                const key = pieceKey(each.piece);
+                return (
+                  <CanvasPiece
+                    key={key}
+                    shown={each}
+                    canvasWidth={width}
+                    selected={key === selectedKey}
+                    onSelect={() => onSelect(key)}
+                    held={held}
+                  />
+                );
+              })}
+            </View>
+          </GestureDetector>
         </DirectionView>
       )}
     </View>
@@ -68,11 +89,11 @@ const useStyles = themedStyles((colors) => ({
   stage: { flex: 1, marginHorizontal: space.edge, alignItems: 'center', justifyContent: 'center' },
   canvas: {
     position: 'absolute',
-    justifyContent: 'center',
     borderRadius: radius.tile,
     overflow: 'hidden',
     backgroundColor: colors.backdrop,
   },
+  surface: { flex: 1, justifyContent: 'center' },
   waiting: { opacity: 0.6, pointerEvents: 'none' },
   hint: { padding: space.xl },
 }));
