@@ -4,6 +4,7 @@ import type { Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { aPlan, aStylebook } from '../server/test/support/records';
 import { openTab, press, startTestApp, type TestApp } from './support';
+import { moveTwoFingers } from './support/touch';
 import { choose, giveRecords, recordsOnServer, seeText, someClothes, tick } from './support/wardrobe';
 
 let app: TestApp;
@@ -17,20 +18,22 @@ test('a stylebook saved to a date shows there; moved, copied, exported and delet
   const user = await app.newUser();
   const { shirt, jeans } = someClothes();
   await giveRecords(user, { wardrobe: [shirt, jeans], stylebooks: [aStylebook([shirt, jeans])] });
-  const page = await app.open(user);
+  const page = await plannerAt(user, 'UTC', '2025-04-20T12:00Z');
   await openTab(page, 'Wardrobe');
   await choose(page, 'Looks');
   await press(page, 'Monday best');
   await press(page, 'Save to planner');
-  await page.getByLabel('Date').fill('2040-05-15');
+  await press(page, /^Date, /);
+  await press(page, 'Later');
+  await choose(page, 'Thursday, May 15');
   await press(page, 'Save');
-  expect(await plansOn(page, '2040-05-15').getAttribute('aria-label')).toBe(
+  expect(await plansOn(page, '2025-05-15').getAttribute('aria-label')).toBe(
     'Monday best, White shirt, Blue jeans',
   );
 
   for (const [from, action, to] of [
-    ['2040-05-15', 'Copy', '2040-05-16'],
-    ['2040-05-16', 'Move', '2040-05-17'],
+    ['2025-05-15', 'Copy', '2025-05-16'],
+    ['2025-05-16', 'Move', '2025-05-17'],
   ] as const) {
     await plansOn(page, from).click();
     await press(page, action);
@@ -38,14 +41,14 @@ test('a stylebook saved to a date shows there; moved, copied, exported and delet
   }
   const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Export to calendar')]);
   expect((await readFile(await download.path(), 'utf8')).match(/(?<=DTSTART;VALUE=DATE:)\d+/g)).toEqual([
-    '20400515',
-    '20400517',
+    '20250515',
+    '20250517',
   ]);
 
-  await plansOn(page, '2040-05-15').click();
+  await plansOn(page, '2025-05-15').click();
   await press(page, 'Delete');
-  await page.getByTestId('day-2040-05-15').getByText('Add plan').waitFor();
-  await expect.poll(() => recordsOnServer(app, user, 'plans')).toMatchObject([{ date: '2040-05-17' }]);
+  await page.getByTestId('day-2025-05-15').getByText('Add plan').waitFor();
+  await expect.poll(() => recordsOnServer(app, user, 'plans')).toMatchObject([{ date: '2025-05-17' }]);
   await page.context().close();
 });
 
@@ -88,6 +91,41 @@ test('a look is built, arranged, locked and shuffled for an event, and then worn
   const placement = stylebook?.looks[0]?.pieces[1]?.placement;
   expect(placement?.x).toBeLessThan(0.42);
   expect(placement?.rotation).toBeCloseTo(Math.PI / 12);
+  await page.context().close();
+});
+
+test('two fingers beside a small piece enlarge and turn it, in one step to undo', async () => {
+  const user = await app.newUser();
+  const { shirt, jeans, sneakers } = someClothes();
+  const stylebooks = [aStylebook([shirt, jeans, sneakers])];
+  await giveRecords(user, { wardrobe: [shirt, jeans, sneakers], stylebooks });
+  const page = await app.open(user);
+  await openTab(page, 'Wardrobe');
+  await choose(page, 'Looks');
+  await press(page, 'Monday best');
+  await press(page, 'Edit');
+  const shoes = page.getByRole('radio', { name: 'White sneakers' });
+  const before = (await shoes.boundingBox())!;
+  const [x, y] = [before.x + before.width / 2, before.y + before.height / 2];
+  const pinchAndTurn = async () => {
+    await moveTwoFingers(page, { x, y, reach: [60, 100], turn: 1.2 });
+    await page.getByRole('button', { name: 'Undo', disabled: false }).waitFor();
+  };
+
+  await pinchAndTurn();
+  await press(page, 'Undo');
+  await expect.poll(() => shoes.boundingBox()).toEqual(before);
+  await pinchAndTurn();
+  await press(page, 'Save');
+  const placements = async () =>
+    (await recordsOnServer(app, user, 'stylebooks'))[0]?.looks[0]?.pieces.map(({ placement }) => placement);
+  await expect.poll(placements).toMatchObject([{ rotation: 0 }, { rotation: 0 }, {}]);
+  const { size, rotation } = (await placements())![2]!;
+  // A gesture starts only after the fingers have moved a little.
+  expect(size / 0.28).toBeGreaterThan(1.35);
+  expect(size / 0.28).toBeLessThan(1.7);
+  expect(rotation).toBeGreaterThan(0.9);
+  expect(rotation).toBeLessThan(1.25);
   await page.context().close();
 });
 

@@ -9,7 +9,7 @@ import { Button } from '../components/common/Button';
 import { Segments } from '../components/common/Choices';
 import { FormField } from '../components/common/FormField';
 import { Screen } from '../components/common/Screen';
-import { FormDate, TypedDate } from '../components/planner/FormDate';
+import { FormDate } from '../components/planner/FormDate';
 import { LookField } from '../components/planner/LookField';
 import { OccasionChoices } from '../components/planner/OccasionChoices';
 import { formatDay } from '../i18n/format';
@@ -27,12 +27,13 @@ import {
 import { useLeaveGuard } from '../utils/useLeaveGuard';
 
 const PlanValues = Plan.pick({
+  date: true,
   kind: true,
   label: true,
   occasion: true,
   stylebookId: true,
   lookId: true,
-}).extend({ date: TypedDate });
+});
 type PlanValues = z.infer<typeof PlanValues>;
 
 const EVENT_OCCASIONS = Occasion.exclude(['everyday']).options;
@@ -85,7 +86,7 @@ export function PlanFormScreen({ navigation, route: { params } }: ScreenProps<'P
     navigation.push('LookEditor', {
       stylebookId: saved?.stylebook.id,
       lookId: saved?.look.id,
-      date: TypedDate.safeParse(values.date).data,
+      date: values.date,
       occasion,
       forPlan: true,
     });

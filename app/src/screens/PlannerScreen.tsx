@@ -3,13 +3,13 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '../components/common/AddButton';
 import { Button } from '../components/common/Button';
 import { IconButton } from '../components/common/IconButton';
 import { Pill } from '../components/common/Pill';
 import { Screen } from '../components/common/Screen';
-import { DayRow } from '../components/planner/DayRow';
+import { DayList } from '../components/planner/DayList';
 import { exportCalendar } from '../components/planner/exportCalendar';
 import { MonthGrid } from '../components/planner/MonthGrid';
 import { PeriodBar } from '../components/planner/PeriodBar';
@@ -46,6 +46,12 @@ export function PlannerScreen(): ReactElement {
   const openPlan = plans.find(({ id }) => id === openPlanId);
   const show = (shown: string | undefined): void => tab.setParams({ date: shown });
 
+  function step(direction: number): void {
+    if (!weekly) return show(addMonths(date, direction));
+    const start = addDays(first, 7 * direction);
+    show(weekOf(start, firstWeekday()).includes(today) ? undefined : start);
+  }
+
   return (
     <Screen
       title={t('tabs.planner')}
@@ -72,23 +78,20 @@ export function PlannerScreen(): ReactElement {
               ? `${formatDay(first, SHORT_DAY)} – ${formatDay(last, SHORT_DAY)}`
               : formatDay(date, { month: 'long', year: 'numeric' })
           }
-          onStep={(direction) => show(weekly ? addDays(date, 7 * direction) : addMonths(date, direction))}
+          onStep={step}
         >
           {!showsToday && <Pill label={t('common.today')} onPress={() => show(undefined)} />}
         </PeriodBar>
       </View>
-      <ScrollView contentContainerStyle={styles.days}>
+      <DayList
+        key={weekly ? date : 'month'}
+        days={weekly ? week : [date]}
+        startAt={weekly ? date : undefined}
+        {...{ today, forecast }}
+        onPressPlan={setOpenPlanId}
+      >
         {!weekly && <MonthGrid month={date} today={today} chosen={date} onChoose={show} />}
-        {(weekly ? week : [date]).map((day) => (
-          <DayRow
-            key={day}
-            date={day}
-            today={today}
-            weather={forecast.get(day)}
-            onPressPlan={setOpenPlanId}
-          />
-        ))}
-      </ScrollView>
+      </DayList>
       <View style={styles.foot}>
         <Button
           icon="creation"
@@ -123,7 +126,6 @@ export function PlannerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: space.edge },
-  days: { gap: 6, paddingHorizontal: space.edge },
   // Beside the add button, and level with it.
   foot: {
     minHeight: ADD_BUTTON_CLEARANCE - space.md,

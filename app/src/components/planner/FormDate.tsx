@@ -1,34 +1,54 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { DateField } from '../common/DateField';
-
-/** A browser's date box takes a half-typed year such as 0027 for a real one. */
-export const TypedDate = z.iso.date('planner.dateMissing').regex(/^2/, 'planner.dateMissing');
+import { StyleSheet, View } from 'react-native';
+import { formatDay } from '../../i18n/format';
+import { space } from '../../styles/theme';
+import { Row } from '../common/Row';
+import { Text } from '../common/Text';
+import { DatePicker } from './DatePicker';
 
 interface Props<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
   label: string;
+  onChosen?(date: string, before: string): void;
 }
 
 export function FormDate<Values extends FieldValues, Output>({
   control,
   name,
   label,
+  onChosen,
 }: Props<Values, Output>): ReactElement {
   const { t } = useTranslation();
-  const {
-    field,
-    fieldState: { error },
-  } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name });
+  const [open, setOpen] = useState(false);
+
+  function choose(date: string): void {
+    setOpen(false);
+    onChosen?.(date, field.value);
+    field.onChange(date);
+  }
+
   return (
-    <DateField
-      label={label}
-      value={field.value}
-      onChange={field.onChange}
-      error={error?.message && t(error.message)}
-    />
+    <View style={styles.field}>
+      <Row
+        icon="calendar-outline"
+        title={label}
+        detail={formatDay(field.value, { dateStyle: 'full' })}
+        onPress={() => setOpen(!open)}
+      />
+      {open && (
+        <DatePicker title={label} chosen={field.value} onChoose={choose} onClose={() => setOpen(false)} />
+      )}
+      {fieldState.error?.message ? (
+        <Text variant="label" color="danger" role="alert">
+          {t(fieldState.error.message)}
+        </Text>
+      ) : null}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: space.xs } });

@@ -4,10 +4,9 @@ import { View } from 'react-native';
 import { formatDay, formatNumber } from '../../i18n/format';
 import { useAppSelector } from '../../store/hooks';
 import { lookOf, selectPlansByDate, selectStylebooksById } from '../../store/records';
-import { radius, themedStyles } from '../../styles/theme';
+import { radius, space, themedStyles, TOUCH_SIZE } from '../../styles/theme';
 import { Text } from '../common/Text';
 import { Touch } from '../common/Touch';
-import { CANVAS_RATIO } from '../looks/layout';
 import { LookCollage } from '../looks/LookCollage';
 import { planName } from './planName';
 import { firstWeekday } from './firstWeekday';
@@ -38,18 +37,14 @@ function DayCell({ date, today, chosen, onChoose }: Omit<Props, 'month'> & { dat
       role="radio"
       aria-checked={date === chosen}
       onPress={() => onChoose(date)}
-      style={[styles.cell, date === chosen && styles.chosen]}
+      style={[styles.cell, styles.day, look && styles.dressed, date === chosen && styles.chosen]}
     >
-      <View style={date === today && styles.today}>
-        <Text variant="caption" color={date === today ? 'onAccent' : 'text'} centered>
+      <View style={[styles.number, date === today && styles.today]}>
+        <Text variant="caption" color={look || date === today ? 'onAccent' : 'text'} centered>
           {formatNumber(Number(date.slice(8)))}
         </Text>
       </View>
-      {look ? (
-        <LookCollage pieces={look.pieces} style={styles.look} />
-      ) : (
-        <View style={[styles.look, styles.blank]} />
-      )}
+      {look && <LookCollage pieces={look.pieces} style={styles.look} />}
       {plans.length > (look ? 1 : 0) && <View style={styles.more} />}
     </Touch>
   );
@@ -59,7 +54,7 @@ export function MonthGrid({ month, ...choice }: Props): ReactElement {
   const styles = useStyles();
   const weeks = weeksOfMonth(month, firstWeekday());
   return (
-    <View>
+    <View style={styles.month}>
       <View aria-hidden style={styles.week}>
         {weeks[0]?.map((date) => (
           <Text key={date} variant="caption" color="muted" centered style={styles.cell}>
@@ -83,19 +78,20 @@ export function MonthGrid({ month, ...choice }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  week: { flexDirection: 'row' },
-  cell: {
-    flex: 1,
-    gap: 1,
-    padding: 1,
-    borderRadius: radius.small + 2,
-    borderWidth: 1.5,
-    borderColor: 'transparent',
+  month: { gap: 2, marginBottom: space.sm },
+  week: { flexDirection: 'row', gap: 2 },
+  cell: { flex: 1, borderWidth: 2, borderColor: 'transparent' },
+  day: {
+    minHeight: TOUCH_SIZE,
+    alignItems: 'center',
+    borderRadius: radius.small,
+    backgroundColor: colors.tile,
   },
+  dressed: { backgroundColor: colors.backdrop },
   chosen: { borderColor: colors.text },
-  today: { borderRadius: radius.round, backgroundColor: colors.accent },
-  look: { width: '100%', aspectRatio: CANVAS_RATIO, borderRadius: radius.small },
-  blank: { backgroundColor: colors.tile, opacity: 0.5 },
+  number: { minWidth: 22, padding: 2, borderRadius: radius.round },
+  today: { backgroundColor: colors.accent },
+  look: { width: '100%', maxWidth: 72, borderRadius: radius.small },
   more: {
     position: 'absolute',
     bottom: 4,

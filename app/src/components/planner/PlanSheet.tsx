@@ -21,10 +21,8 @@ import { Text } from '../common/Text';
 import { Touch } from '../common/Touch';
 import { LookCollage } from '../looks/LookCollage';
 import { useLookName } from '../looks/shownPieces';
-import { MonthGrid } from './MonthGrid';
-import { PeriodBar } from './PeriodBar';
+import { CalendarSheet } from './CalendarSheet';
 import { planName } from './planName';
-import { addMonths } from './weeks';
 
 interface Props {
   plan: Plan;
@@ -40,7 +38,6 @@ export function PlanSheet({ plan, today, onClose }: Props): ReactElement {
   const saved = lookOf(plan, useAppSelector(selectStylebooksById));
   const lookName = useLookName(saved);
   const [placing, setPlacing] = useState<'move' | 'copy'>();
-  const [month, setMonth] = useState(plan.date);
 
   function closeAnd(act: () => void): void {
     onClose();
@@ -55,17 +52,10 @@ export function PlanSheet({ plan, today, onClose }: Props): ReactElement {
     );
   const wornLabel = t(plan.worn ? 'planner.notWorn' : 'planner.markWorn');
 
-  if (placing) {
+  if (placing)
     return (
-      <Sheet title={t(`planner.${placing}`)} onClose={onClose}>
-        <PeriodBar
-          title={formatDay(month, { month: 'long', year: 'numeric' })}
-          onStep={(months) => setMonth(addMonths(month, months))}
-        />
-        <MonthGrid month={month} today={today} chosen={plan.date} onChoose={place} />
-      </Sheet>
+      <CalendarSheet title={t(`planner.${placing}`)} chosen={plan.date} onChoose={place} onClose={onClose} />
     );
-  }
   return (
     <Sheet title={planName(plan, t)} onClose={onClose}>
       <Text color="muted">{formatDay(plan.date, { dateStyle: 'full' })}</Text>
@@ -125,6 +115,6 @@ export function PlanSheet({ plan, today, onClose }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: space.md },
-  look: { width: 162 },
-  actions: { flex: 1, gap: space.sm },
+  look: { width: 162, flexShrink: 1 },
+  actions: { flexGrow: 1, gap: space.sm },
 });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { addDays, daysBetween, localDate, Occasion, packTrip, text } from '@outfit/contract';
+import { addDays, CalendarDate, daysBetween, localDate, Occasion, packTrip, text } from '@outfit/contract';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { syncRecords } from '../../store/records';
 import { Button } from '../common/Button';
 import { FormField } from '../common/FormField';
 import { Screen } from '../common/Screen';
-import { FormDate, TypedDate } from './FormDate';
+import { FormDate } from './FormDate';
 import { OccasionChoices } from './OccasionChoices';
 import type { Trip } from './useSavedTrip';
 
@@ -19,8 +19,8 @@ const TRIP_OCCASIONS: Occasion[] = ['travel', 'work', 'beach', 'sport'];
 const TripValues = z
   .object({
     city: text(100).trim().min(1, 'planner.cityMissing'),
-    from: TypedDate,
-    to: TypedDate,
+    from: CalendarDate,
+    to: CalendarDate,
     occasion: Occasion,
   })
   .refine(({ from, to }) => packTrip.body.shape.days.safeParse(daysBetween(from, to) + 1).success, {
@@ -30,7 +30,7 @@ const TripValues = z
 
 export function TripForm({ onPacked }: { onPacked(trip: Trip): void }): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useForm<z.infer<typeof TripValues>>({
+  const { control, handleSubmit, getValues, setValue, formState } = useForm<z.infer<typeof TripValues>>({
     resolver: zodResolver(TripValues),
     defaultValues: {
       city: '',
@@ -39,6 +39,9 @@ export function TripForm({ onPacked }: { onPacked(trip: Trip): void }): ReactEle
       occasion: 'travel',
     },
   });
+
+  const keepLength = (from: string, before: string): void =>
+    setValue('to', addDays(getValues('to'), daysBetween(before, from)));
 
   const pack = handleSubmit(({ city, from, to, occasion }) =>
     syncRecords()
@@ -54,7 +57,7 @@ export function TripForm({ onPacked }: { onPacked(trip: Trip): void }): ReactEle
       footer={<Button label={t('planner.makeList')} busy={formState.isSubmitting} onPress={pack} />}
     >
       <FormField control={control} name="city" label={t('planner.destination')} maxLength={100} />
-      <FormDate control={control} name="from" label={t('planner.firstDay')} />
+      <FormDate control={control} name="from" label={t('planner.firstDay')} onChosen={keepLength} />
       <FormDate control={control} name="to" label={t('planner.lastDay')} />
       <Controller
         control={control}
