@@ -1,4 +1,6 @@
+import { loadStrings } from '@outfit/contract/locales';
 import axe from 'axe-core';
+import { createInstance } from 'i18next';
 import type { Page } from 'playwright-core';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { aStylebook } from '../server/test/support/records';
@@ -16,7 +18,14 @@ async function audit(page: Page, screen: string) {
   const faults = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
-  expect.soft(faults, screen).toEqual([]);
+  const overflowing = await page
+    .getByRole('button')
+    .evaluateAll((buttons) =>
+      buttons
+        .filter((button) => button.scrollWidth > button.clientWidth + 1)
+        .map(({ ariaLabel }) => `overflows: ${ariaLabel}`),
+    );
+  expect.soft([...faults, ...overflowing], screen).toEqual([]);
 }
 
 test('the first load is under 1 MB compressed, and Sign-in and Onboarding have no serious fault', async () => {
@@ -42,46 +51,70 @@ test('the first load is under 1 MB compressed, and Sign-in and Onboarding have n
   await newcomer.context().close();
 });
 
-test('the main screens have no serious fault, and tab labels fit a 320 px phone', async () => {
-  const user = await app.newUser();
-  const clothes = someClothes();
-  const stylebooks = [aStylebook([clothes.shirt, clothes.jeans])];
-  await giveRecords(user, { wardrobe: Object.values(clothes), stylebooks });
-  const page = await app.open(user, { viewport: { width: 320, height: 640 } });
+test.each([
+  ['en', 'light'],
+  ['de', 'light'],
+  ['ar', 'dark'],
+] as const)(
+  'in %s and %s, the main screens have no serious fault and fit a 320 px phone',
+  async (lng, colorScheme) => {
+    const t = await createInstance().init({
+      lng,
+      resources: { [lng]: { translation: await loadStrings(lng) } },
+    });
+    const user = await app.newUser();
+    const clothes = someClothes();
+    const stylebooks = [aStylebook([clothes.shirt, clothes.jeans])];
+    await giveRecords(user, { wardrobe: Object.values(clothes), stylebooks });
+    const page = await app.open(user, { viewport: { width: 320, height: 640 }, locale: lng, colorScheme });
 
-  await givePhoto(page, 'Choose photo', await drawnShirt());
-  await scanEnded(page);
-  await audit(page, 'Results');
-  await shown(page, 'box').first().press('Enter');
-  await shown(page, 'offer').first().waitFor();
-  await audit(page, 'Offers');
-  await shown(page, 'offer').first().getByRole('button').first().click();
-  await shown(page, 'box').first().waitFor({ state: 'hidden' });
-  await audit(page, 'Item Detail');
-  for (const button of ['Back', 'Close', 'Back']) await press(page, button);
+    await givePhoto(page, t('common.choosePhoto'), await drawnShirt());
+    await scanEnded(page, t('results.rescan'));
+    await audit(page, 'Results');
+    await shown(page, 'box').first().press('Enter');
+    await shown(page, 'offer').first().waitFor();
+    await audit(page, 'Offers');
+    await shown(page, 'offer').first().getByRole('button').first().click();
+    await shown(page, 'box').first().waitFor({ state: 'hidden' });
+    await audit(page, 'Item Detail');
+    for (const button of ['back', 'close', 'back']) await press(page, t(`common.${button}`));
 
-  for (const tab of ['Scan', 'Chat', 'Planner', 'Settings', 'Wardrobe']) {
-    await openTab(page, tab);
-    await heading(page, tab).waitFor();
-    await audit(page, tab);
-    const label = page.getByRole('tab').getByText(tab);
-    expect(await label.evaluate((text) => text.scrollWidth - text.clientWidth), tab).toBe(0);
-  }
+    for (const tab of ['scan', 'chat', 'planner', 'settings', 'wardrobe'].map((name) => t(`tabs.${name}`))) {
+      await openTab(page, tab);
+      await heading(page, tab).waitFor();
+      await audit(page, tab);
+      const label = page.getByRole('tab').getByText(tab);
+      expect(await label.evaluate((text) => text.scrollWidth - text.clientWidth), tab).toBe(0);
+    }
 
-  await openTab(page, 'Planner');
-  await press(page, 'Month');
-  await audit(page, 'Month');
-
-  await openTab(page, 'Wardrobe');
-  await press(page, 'White shirt');
-  await page.getByLabel('Notes').waitFor();
-  await audit(page, 'Wardrobe item');
-  await press(page, 'Back');
-  await choose(page, 'Looks');
-  await press(page, 'Monday best');
-  await page.getByRole('button', { name: 'Save to planner' }).waitFor();
-  await audit(page, 'Stylebook');
-  await press(page, 'Save to planner');
-  await page.getByLabel('Date').waitFor();
-  await audit(page, 'Plan');
-});
+    await press(page, 'White shirt');
+    await page.getByLabel(t('wardrobe.notes')).waitFor();
+    await audit(page, 'Wardrobe item');
+    await press(page, t('common.back'));
+    await choose(page, t('wardrobe.looks'));
+    await press(page, 'Monday best');
+    await page.getByRole('button', { name: t('planner.saveToPlanner') }).waitFor();
+    await audit(page, 'Stylebook');
+    await press(page, t('common.edit'));
+    await choose(page, 'Blue jeans');
+    await audit(page, 'Look editor');
+    await press(page, t('common.back'));
+    await press(page, t('planner.saveToPlanner'));
+    await heading(page, t('planner.addPlan')).waitFor();
+    await audit(page, 'Plan');
+    await press(page, new RegExp(`^${t('planner.date')}, `));
+    await page
+      .getByRole('dialog')
+      .getByText(new Date().toLocaleDateString(lng, { month: 'long' }))
+      .waitFor();
+    await audit(page, 'Calendar');
+    await press(page, t('common.close'));
+    await press(page, t('common.save'));
+    await shown(page, 'plan').click();
+    await audit(page, 'Planned day');
+    await press(page, t('common.close'));
+    await press(page, t('planner.month'));
+    await audit(page, 'Month');
+    await page.context().close();
+  },
+);

@@ -11,6 +11,7 @@ import { blankPhoto } from '../server/test/support/samples';
 import { press, startTestApp, type TestApp } from './support';
 import { writeSmallFeed } from './support/catalogue';
 import { givePhoto, heading, scanEnded, shown } from './support/scanning';
+import { moveTwoFingers } from './support/touch';
 
 const data = process.env.TEST_DATA_DIR ?? '';
 const photoFile = (name: string) => join(data, 'formats/photos', name);
@@ -43,15 +44,6 @@ async function drag(page: Page, from: [number, number], to: [number, number]) {
   await page.mouse.down();
   await page.mouse.move(...at(to), { steps: 6 });
   await page.mouse.up();
-}
-
-async function pinchOpen(page: Page, x: number, y: number) {
-  const screen = await page.context().newCDPSession(page);
-  const fingers = (reach: number) => [-reach, reach].map((offset, id) => ({ x: x + offset, y, id }));
-  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers(15) });
-  for (const reach of [25, 35, 45, 60, 80, 100])
-    await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: fingers(reach) });
-  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 async function newestScan(user: TestUser) {
@@ -104,9 +96,11 @@ describe.skipIf(!data)('scanning a photo', () => {
       exact: name.includes('Exact match'),
       price: priceIn(name),
       lowest: name.includes('Lowest price'),
+      closest: name.includes('Closest match'),
     }));
     expect(offers.length).toBeGreaterThan(2);
     expect(offers).toEqual(offers.toSorted((a, b) => Number(b.exact) - Number(a.exact) || a.price - b.price));
+    expect(offers.filter(({ closest }) => closest)).toHaveLength(offers[0]!.exact ? 0 : 1);
     const lowest = Math.min(...offers.map(({ price }) => price));
     expect(offers.map((offer) => offer.lowest)).toEqual(offers.map(({ price }) => price === lowest));
   });
@@ -130,6 +124,17 @@ describe.skipIf(!data)('scanning a photo', () => {
     await press(page, 'Close');
   });
 
+  test('a piece saved from its sheet is still marked when the sheet is opened again', async () => {
+    await boxNamed(page, /^Outerwear/).press('Enter');
+    await press(page, 'Add to wardrobe');
+    await page.getByRole('button', { name: 'In your wardrobe' }).waitFor();
+    await press(page, 'Close');
+    await boxNamed(page, /^Outerwear/).press('Enter');
+    await shown(page, 'offer').first().waitFor();
+    expect(await page.getByRole('button', { name: 'In your wardrobe' }).count()).toBe(1);
+    await press(page, 'Close');
+  });
+
   test('the whole look costs the sum of its pieces', async () => {
     await press(page, 'Shop the whole look');
     const total = priceIn(await page.getByTestId('total').innerText());
@@ -142,7 +147,11 @@ describe.skipIf(!data)('scanning a photo', () => {
     const bottom = boxNamed(page, /^Bottom/);
     expect(await drawnAt(page, bottom)).toEqual(near(box));
     const before = (await shown(page, 'photo').boundingBox())!;
-    await pinchOpen(page, before.x + before.width / 2, before.y + before.height / 2);
+    await moveTwoFingers(page, {
+      x: before.x + before.width / 2,
+      y: before.y + before.height / 2,
+      reach: [25, 100],
+    });
     await expect
       .poll(async () => (await shown(page, 'photo').boundingBox())!.width)
       .toBeGreaterThan(1.5 * before.width);
@@ -190,6 +199,19 @@ describe.skipIf(!data)('scanning a photo', () => {
     await press(page, 'Remove');
     await saved([]);
     await press(page, 'Done');
+    await press(page, 'Back');
+  });
+
+  test('a photo of several people is narrowed to one, with only their boxes and items', async () => {
+    await givePhoto(page, 'Choose photo', join(data, 'detect/everyday/dev/group/images/group-026.jpg'));
+    await scanEnded(page);
+    const { items } = await newestScan(user);
+    const worn = items.filter(({ person }) => person === 1);
+    expect(await shown(page, 'box').count()).toBe(items.length);
+    await page.getByRole('radio', { name: 'Person 2' }).click();
+    await expect.poll(() => shown(page, 'item').count()).toBe(worn.length);
+    const drawn = await Promise.all((await shown(page, 'box').all()).map((each) => drawnAt(page, each)));
+    expect(drawn).toEqual(worn.map(() => expect.toBeOneOf(worn.map(({ box }) => near(box)))));
     await press(page, 'Back');
   });
 

@@ -26,6 +26,10 @@
       #root {
         display: flex;
       }
+      div {
+        scrollbar-width: thin;
+        scrollbar-color: light-dark(#ddd, #3b372f) transparent;
+      }
     </style>
   </head>
   <body>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/common/Button';
+import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { Text } from '../components/common/Text';
 import { startDrag } from '../components/photo/boxDrag';
@@ -67,7 +68,7 @@ export function BoxEditorScreen({ navigation, route }: ScreenProps<'BoxEditor'>)
       actions={<ZoomButton viewport={viewport} focus={selected?.box} />}
       footer={
         <>
-          <Text variant="label" color="muted" centered style={styles.hint}>
+          <Text variant="caption" color="muted" centered style={styles.hint}>
             {t(selected ? 'results.adjustHint' : 'results.drawHint')}
           </Text>
           <View style={styles.tools}>
@@ -79,9 +80,10 @@ export function BoxEditorScreen({ navigation, route }: ScreenProps<'BoxEditor'>)
                   label={t('results.relabel')}
                   onPress={() => setRelabelling(true)}
                 />
-                <Button
-                  {...tool}
-                  kind="danger"
+                <IconButton
+                  fill="tile"
+                  color="danger"
+                  disabled={busy}
                   icon="trash-can-outline"
                   label={t('common.remove')}
                   onPress={() => editing.remove(selected)}
@@ -127,7 +129,7 @@ export function BoxEditorScreen({ navigation, route }: ScreenProps<'BoxEditor'>)
 const styles = StyleSheet.create({
   room: { flex: 1, marginHorizontal: space.edge },
   fill: { flexGrow: 1, flexShrink: 1 },
-  // Two lines whichever hint it is, so that the photo does not shift under the finger.
-  hint: { minHeight: 40 },
-  tools: { flexDirection: 'row', gap: space.sm },
+  // Three lines whichever hint it is, so that the photo does not shift under the finger.
+  hint: { minHeight: 51 },
+  tools: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

@@ -1,10 +1,9 @@
 import { arrangeOffers, compareProduct, hasLowestPrice, type Offer } from '@outfit/contract';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../components/common/Button';
 import { Notice } from '../components/common/Notice';
-import { Picture } from '../components/common/Picture';
 import { Screen } from '../components/common/Screen';
 import { Section } from '../components/common/Section';
 import { Text } from '../components/common/Text';
@@ -13,16 +12,16 @@ import { PriceHistory, Sizes } from '../components/offers/ListingFacts';
 import { OfferBadges } from '../components/offers/OfferBadges';
 import { OfferPrice } from '../components/offers/OfferPrice';
 import { OfferRow, sellerOf } from '../components/offers/OfferRow';
+import { ProductPicture } from '../components/offers/ProductPicture';
 import type { ScreenProps } from '../navigation/types';
 import { call, errorKey, RequestError } from '../services/api';
 import { openOffer } from '../services/openOffer';
 import { selectCurrency } from '../store/accountSlice';
 import { useAppSelector } from '../store/hooks';
-import { radius, space, themedStyles } from '../styles/theme';
+import { space } from '../styles/theme';
 import { useRequest } from '../utils/useRequest';
 
 export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'>): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const currency = useAppSelector(selectCurrency);
@@ -60,17 +59,23 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
       scroll
       title={offer.store}
       footer={
-        <>
+        <View style={styles.buttons}>
           <Button
             icon="open-in-new"
             label={t('offers.openAt', { store: offer.store })}
             onPress={() => openOffer(offer)}
+            style={styles.button}
           />
-          <AddToWardrobeButton kind="secondary" source={item ? { item, offer } : { offer, category, type }} />
-        </>
+          <View style={styles.button}>
+            <AddToWardrobeButton
+              kind="secondary"
+              source={item ? { item, offer } : { offer, category, type }}
+            />
+          </View>
+        </View>
       }
     >
-      <Picture uri={offer.imageUrl} label={offer.title} style={[styles.picture, { height: height * 0.38 }]} />
+      <ProductPicture uri={offer.imageUrl} label={offer.title} height={height * 0.44} />
       <View style={styles.summary}>
         <OfferBadges
           offer={offer}
@@ -98,7 +103,8 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  picture: { borderRadius: radius.tile, backgroundColor: colors.productBackdrop },
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, flexBasis: 280 },
   summary: { gap: space.xs },
-}));
+});

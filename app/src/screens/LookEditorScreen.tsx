@@ -161,7 +161,7 @@ export function LookEditorScreen({ navigation, route: { params } }: ScreenProps<
 }
 
 const styles = StyleSheet.create({
-  tools: { minHeight: 52, flexDirection: 'row', marginHorizontal: space.edge, marginTop: space.xs },
+  tools: { minHeight: 52, flexDirection: 'row', marginHorizontal: space.xs, marginTop: space.xs },
   buttons: { flexDirection: 'row', gap: space.md },
   button: { flex: 1 },
   hint: { flex: 1, alignSelf: 'center' },

@@ -9,8 +9,10 @@ import { ErrorState, LoadingState } from '../components/common/States';
 import { ZoomButton } from '../components/photo/ZoomButton';
 import { OffersSheet } from '../components/results/OffersSheet';
 import { NoClothing, ScanFailure } from '../components/results/Outcomes';
-import { outfitsOf } from '../components/results/outfits';
+import { type Outfit, outfitName, outfitsOf } from '../components/results/outfits';
 import { OutfitSection } from '../components/results/OutfitSection';
+import { PeoplePicker } from '../components/results/PeoplePicker';
+import { ResultsLayout, useTwoColumns } from '../components/results/ResultsLayout';
 import { ResultsPhoto, useResultsPhoto } from '../components/results/ResultsPhoto';
 import { useOwnedAlike } from '../components/results/useOwnedAlike';
 import { ScanProgress } from '../components/scan/ScanProgress';
@@ -31,10 +33,12 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
   const scan = useAppSelector((state) => selectScan(state, scanId));
   const result = useAppSelector((state) => selectScanResult(state, scanId));
   const online = useAppSelector(selectOnline);
-  const photo = useResultsPhoto(scan);
+  const twoColumns = useTwoColumns();
+  const photo = useResultsPhoto(scan, twoColumns);
   const ownedAlike = useOwnedAlike(result);
   const remove = useScanDeletion(navigation.goBack);
   const [selectedId, setSelectedId] = useState<string>();
+  const [person, setPerson] = useState<Outfit['person']>();
 
   // The queue delivers the results of a scan that is under way; others are fetched, again on reconnecting.
   const finished = scan !== undefined && isFinished(scan.status);
@@ -46,6 +50,8 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
   const matching = result?.status === 'analysing';
   const items = (scan?.status !== 'failed' && result?.items) || [];
   const outfits = outfitsOf(items);
+  const chosen = outfits.length > 1 ? outfits.find((outfit) => outfit.person === person) : undefined;
+  const listed = chosen ? [chosen] : outfits;
   const selected = items.find(({ id }) => id === selectedId);
   const select = ({ id }: DetectedItem): void => setSelectedId(id);
   const editBoxes = (): void => navigation.navigate('BoxEditor', { scanId });
@@ -53,11 +59,11 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
   function renderOutcome(): ReactElement | ReactElement[] {
     if (scan?.status === 'failed') return <ScanFailure scan={scan} />;
     if (items.length > 0)
-      return outfits.map((outfit, index) => (
+      return listed.map((outfit) => (
         <OutfitSection
           key={outfit.person ?? 'loose'}
           {...{ scanId, outfit, photo, matching, ownedAlike }}
-          number={outfits.length > 1 ? index + 1 : undefined}
+          title={listed.length > 1 ? outfitName(outfit, outfits) : undefined}
           onSelect={select}
         />
       ));
@@ -66,10 +72,40 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
     return loading.error ? <ErrorState error={loading.error} onRetry={loading.reload} /> : <LoadingState />;
   }
 
+  const photoWithTools = scan && (photo.uri || scan.status !== 'failed') && (
+    <View style={styles.photo}>
+      <ResultsPhoto
+        photo={photo}
+        items={chosen?.items ?? items}
+        selectedId={selected?.id}
+        onSelect={select}
+      />
+      {result && (finished || items.length > 0) && (
+        <View style={styles.tools}>
+          <View style={styles.fill}>
+            {finished && (
+              <PillGroup>
+                {items.length > 0 && (
+                  <Pill icon="vector-rectangle" label={t('results.editBoxes')} onPress={editBoxes} />
+                )}
+                <Pill
+                  icon="refresh"
+                  label={t('results.rescan')}
+                  onPress={() => navigation.replace('Results', { scanId: dispatch(startRescan(scan)) })}
+                />
+              </PillGroup>
+            )}
+          </View>
+          <ZoomButton viewport={photo.viewport} />
+        </View>
+      )}
+    </View>
+  );
+
   return (
     <Screen
       back
-      scroll
+      wide={twoColumns}
       title={t('results.title')}
       actions={
         scan && (
@@ -77,31 +113,12 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
         )
       }
     >
-      {scan && (photo.uri || scan.status !== 'failed') && (
-        <View style={styles.photo}>
-          <ResultsPhoto photo={photo} items={items} selectedId={selected?.id} onSelect={select} />
-          {result && (finished || items.length > 0) && (
-            <View style={styles.tools}>
-              <View style={styles.fill}>
-                {finished && (
-                  <PillGroup>
-                    {items.length > 0 && (
-                      <Pill icon="vector-rectangle" label={t('results.editBoxes')} onPress={editBoxes} />
-                    )}
-                    <Pill
-                      icon="refresh"
-                      label={t('results.rescan')}
-                      onPress={() => navigation.replace('Results', { scanId: dispatch(startRescan(scan)) })}
-                    />
-                  </PillGroup>
-                )}
-              </View>
-              <ZoomButton viewport={photo.viewport} />
-            </View>
-          )}
-        </View>
-      )}
-      {renderOutcome()}
+      <ResultsLayout photo={photoWithTools}>
+        {outfits.length > 1 && (
+          <PeoplePicker {...{ outfits, photo, chosen }} onChoose={(outfit) => setPerson(outfit?.person)} />
+        )}
+        {renderOutcome()}
+      </ResultsLayout>
       {selected && (
         <OffersSheet
           key={selected.id}
@@ -115,7 +132,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
 }
 
 const styles = StyleSheet.create({
-  photo: { gap: space.sm, marginBottom: -space.sm },
+  photo: { gap: space.sm, marginBottom: -space.xs },
   tools: { flexDirection: 'row', alignItems: 'flex-start' },
   fill: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { Button } from '../components/common/Button';
 import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { SelectionBar, useSelection } from '../components/common/Selection';
+import { Strip } from '../components/common/Strip';
 import { Text } from '../components/common/Text';
 import { ScanCard } from '../components/scan/ScanCard';
 import { ScanInvitation } from '../components/scan/ScanInvitation';
@@ -66,15 +67,11 @@ export function ScanScreen(): ReactElement {
                 onPress={() => navigation.navigate('ScanHistory')}
               />
             </View>
-            <ScrollView
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              contentContainerStyle={styles.strip}
-            >
+            <Strip>
               {scans.slice(0, RECENT).map((scan) => (
                 <ScanCard key={scan.id} scan={scan} width={CARD_WIDTH} selection={selection} />
               ))}
-            </ScrollView>
+            </Strip>
           </View>
         )}
         <TrendsStrip />
@@ -88,5 +85,4 @@ const styles = StyleSheet.create({
   inset: { gap: space.md, paddingHorizontal: space.edge },
   heading: { flexDirection: 'row', alignItems: 'center', paddingStart: space.edge },
   fill: { flex: 1 },
-  strip: { gap: space.md, paddingHorizontal: space.edge },
 });

@@ -41,7 +41,7 @@ export function WardrobeScreen(): ReactElement {
             onPress={() => setSearch(searching ? undefined : '')}
           />
           <IconButton
-            icon="checkbox-multiple-marked-circle-outline"
+            icon="checkbox-multiple-marked-outline"
             label={t('wardrobe.select')}
             onPress={selection.active ? selection.end : selection.start}
           />

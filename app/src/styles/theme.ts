@@ -19,6 +19,8 @@ const light = {
   inverse: '#2C2C2C',
   onInverse: '#FCFAF7',
   hairline: '#DDDDDD',
+  /** Sets a sheet apart where the scrim is as dark as the sheet. */
+  sheetEdge: 'transparent',
   scrim: 'rgba(0, 0, 0, 0.25)',
   danger: '#B3261E',
   success: '#1F6B3A',
@@ -35,6 +37,7 @@ const dark: Colors = {
   inverse: '#F2F0E8',
   onInverse: '#1E1E1E',
   hairline: '#3B372F',
+  sheetEdge: '#3B372F',
   scrim: 'rgba(0, 0, 0, 0.6)',
   danger: '#FF9C92',
   success: '#86D3A0',
@@ -45,6 +48,9 @@ export const radius = { small: 8, tile: 12, sheet: 20, round: 999 } as const;
 export const TOUCH_SIZE = 44;
 /** On wide windows the app is one centred column. */
 export const COLUMN_WIDTH = 720;
+/** From this window width, Results shows its photo beside the items. */
+export const TWO_COLUMNS_FROM = 900;
+export const TWO_COLUMNS_WIDTH = 1120;
 
 export const fontFiles = {
   PlusJakartaSans_400Regular,

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { formatNumber } from '../../i18n/format';
 import { radius, space, themedStyles, TOUCH_SIZE } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
+import { Strip } from './Strip';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -52,17 +53,7 @@ export function Pill({ label, onPress, selected, multiple, count, icon, swatch }
 export function PillGroup({ scroll, children }: { scroll?: boolean; children: ReactNode }): ReactElement {
   const styles = useStyles();
   if (!scroll) return <View style={styles.wrapping}>{children}</View>;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.line}
-    >
-      {children}
-    </ScrollView>
-  );
+  return <Strip gap={space.sm}>{children}</Strip>;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -81,6 +72,4 @@ const useStyles = themedStyles((colors) => ({
   ticked: { backgroundColor: colors.inverse },
   swatch: { width: 16, height: 16, borderRadius: radius.round, borderWidth: 1, borderColor: colors.hairline },
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  strip: { flexGrow: 0, flexShrink: 0 },
-  line: { gap: space.sm, paddingHorizontal: space.edge },
 }));

@@ -4,7 +4,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN_WIDTH, space, themedStyles } from '../../styles/theme';
+import { COLUMN_WIDTH, space, themedStyles, TWO_COLUMNS_WIDTH } from '../../styles/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -16,12 +16,14 @@ interface Props {
   actions?: ReactNode;
   /** Pads, spaces and scrolls the children. Leave it out for a screen that brings its own list. */
   scroll?: boolean;
+  /** Has room for two columns. */
+  wide?: boolean;
   /** Stays at the foot, above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Screen({ title, back, actions, scroll, footer, children }: Props): ReactElement {
+export function Screen({ title, back, actions, scroll, wide, footer, children }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -37,7 +39,7 @@ export function Screen({ title, back, actions, scroll, footer, children }: Props
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, hidden && styles.hidden]}>
-      <View role="main" style={[styles.column, safeArea]}>
+      <View role="main" style={[styles.column, wide && styles.wide, safeArea]}>
         {Boolean(title || back || actions) && (
           <View style={[styles.header, Boolean(back) && styles.headerWithBack]}>
             {back && (
@@ -75,6 +77,7 @@ const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.screen },
   hidden: { visibility: 'hidden' } as object,
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  wide: { maxWidth: TWO_COLUMNS_WIDTH },
   header: {
     minHeight: 60,
     flexDirection: 'row',

@@ -127,9 +127,11 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.screen,
     borderTopStartRadius: radius.sheet,
     borderTopEndRadius: radius.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.sheetEdge,
     overflow: 'hidden',
   },
-  dialog: { maxWidth: 560, marginBottom: space.xl, borderRadius: radius.sheet },
+  dialog: { maxWidth: 560, marginBottom: space.xl, borderWidth: 1, borderRadius: radius.sheet },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

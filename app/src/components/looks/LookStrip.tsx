@@ -6,6 +6,7 @@ import { useAppSelector } from '../../store/hooks';
 import { itemIdsOf, selectLooks } from '../../store/records';
 import { space } from '../../styles/theme';
 import { Section } from '../common/Section';
+import { SHOWS_SIDEWAYS_BAR } from '../common/Strip';
 import { LookTile } from './LookTile';
 
 /** The looks that use a wardrobe item. */
@@ -21,7 +22,7 @@ export function LookStrip({ itemId }: { itemId: string }): ReactElement | null {
         horizontal
         data={looks}
         keyExtractor={({ stylebook, look }) => stylebook.id + look.id}
-        showsHorizontalScrollIndicator={false}
+        showsHorizontalScrollIndicator={SHOWS_SIDEWAYS_BAR}
         contentContainerStyle={styles.strip}
         renderItem={({ item: saved }) => (
           <View style={styles.look}>

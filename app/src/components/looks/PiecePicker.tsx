@@ -110,7 +110,7 @@ export function SwapPicker({
 
   return (
     <Sheet title={t('looks.swap')} height={0.6} scroll={false} onClose={onClose}>
-      {loading ? <LoadingState /> : <ItemGrid items={items} onPress={swap} />}
+      {loading ? <LoadingState /> : <ItemGrid unfiltered items={items} onPress={swap} />}
     </Sheet>
   );
 }

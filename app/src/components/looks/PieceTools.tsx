@@ -114,7 +114,9 @@ export function PieceTools({
 const styles = StyleSheet.create({
   tools: { flex: 1, flexDirection: 'row' },
   tool: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_SIZE,
     minHeight: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

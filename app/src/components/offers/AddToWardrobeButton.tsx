@@ -16,17 +16,16 @@ export function AddToWardrobeButton({ source, kind }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const [addedId, setAddedId] = useState<string>();
   const [busy, setBusy] = useState(false);
   const saved = useAppSelector((state) =>
     selectWardrobe(state).find(({ id, offerId }) =>
-      source.offer ? offerId === source.offer.id : id === addedId,
+      source.offer ? offerId === source.offer.id : 'item' in source && id === source.item.id,
     ),
   );
 
   async function add(): Promise<void> {
     setBusy(true);
-    await dispatch(addToWardrobe(source)).then(setAddedId, showError);
+    await dispatch(addToWardrobe(source)).catch(showError);
     setBusy(false);
   }
 

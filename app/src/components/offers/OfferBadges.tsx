@@ -9,15 +9,19 @@ import { Badge } from '../common/Badge';
 export interface Marked {
   offer: Offer & { saving?: string };
   lowest?: boolean;
+  /** Looks most like the item, which a list in order of price would not show. */
+  closest?: boolean;
 }
 
 type Mark = Parameters<typeof Badge>[0];
 
-function useOfferBadges({ offer, lowest }: Marked): Mark[] {
+function useOfferBadges({ offer, lowest, closest }: Marked): Mark[] {
   const { t } = useTranslation();
   const saving = offer.saving && formatMoney({ price: offer.saving, currency: offer.currency });
   const marks: (Mark | false | undefined | '')[] = [
-    offer.matchType === 'exact' && { label: t('offers.exact'), tone: 'inverse' },
+    offer.matchType === 'exact'
+      ? { label: t('offers.exact'), tone: 'inverse' }
+      : closest && { label: t('results.closest'), tone: 'inverse' },
     lowest && { label: t('offers.lowest'), tone: 'accent' },
     saving && { label: t('offers.saving', { amount: saving }), tone: 'soft' },
     offer.sample && { label: t('offers.sample'), tone: 'quiet' },

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { openOffer } from '../../services/openOffer';
 import { radius, space, themedStyles } from '../../styles/theme';
 import { IconButton } from '../common/IconButton';
-import { Picture } from '../common/Picture';
 import { Text } from '../common/Text';
 import { Touch } from '../common/Touch';
 import { OfferBadges, type Marked } from './OfferBadges';
 import { OfferPrice } from './OfferPrice';
+import { ProductPicture } from './ProductPicture';
 
 interface Props extends Marked {
   onPress(): void;
@@ -19,15 +19,18 @@ interface Props extends Marked {
 export const sellerOf = ({ brand, store, sample }: Offer): string =>
   sample ? '' : [...new Set([brand, store])].filter(Boolean).join(' · ');
 
-export function OfferRow({ offer, lowest, onPress }: Props): ReactElement {
+export function OfferRow({ onPress, ...marked }: Props): ReactElement {
+  const { offer } = marked;
   const styles = useStyles();
   const { t } = useTranslation();
   return (
     <View testID="offer" style={styles.row}>
       <Touch label={null} onPress={onPress} style={styles.body}>
-        <Picture uri={offer.imageUrl} style={styles.picture} />
+        <View style={styles.picture}>
+          <ProductPicture uri={offer.imageUrl} />
+        </View>
         <View style={styles.words}>
-          <OfferBadges offer={offer} lowest={lowest} />
+          <OfferBadges {...marked} />
           <Text variant="label" numberOfLines={2}>
             {offer.title}
           </Text>
@@ -64,6 +67,6 @@ const useStyles = themedStyles((colors) => ({
     padding: space.sm,
     paddingEnd: 0,
   },
-  picture: { width: 80, height: 100, borderRadius: radius.small, backgroundColor: colors.productBackdrop },
+  picture: { width: 78 },
   words: { flex: 1, gap: 2 },
 }));

@@ -10,8 +10,8 @@ export interface ScanPhoto {
   aspect: number;
 }
 
-const SIDE = 56;
-const STAGE = { width: SIDE, height: SIDE };
+export const CROP_SIDE = 56;
+const STAGE = { width: CROP_SIDE, height: CROP_SIDE };
 
 /** An item's part of the photo, cut on the device so that it shows as soon as its box does. */
 export function ItemCrop({ photo: { uri, aspect }, box }: { photo: ScanPhoto; box: Box }): ReactElement {

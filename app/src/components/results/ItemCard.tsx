@@ -9,9 +9,9 @@ import { garmentName } from '../../store/records';
 import { radius, space, themedStyles, useColors } from '../../styles/theme';
 import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
-import { Picture } from '../common/Picture';
 import { Text } from '../common/Text';
 import { Touch } from '../common/Touch';
+import { ProductPicture } from '../offers/ProductPicture';
 import { ItemCrop, type ScanPhoto } from '../photo/ItemCrop';
 import { cheapestOffer, closestFirst } from './outfits';
 
@@ -35,7 +35,9 @@ export function ItemCard({ item, photo, matching, ownedAlike, onPress }: Props):
   const name = garmentName(item);
   const summary = cheapest
     ? t('results.from', { price: formatMoney(cheapest) })
-    : t(matching ? 'results.matching' : 'offers.none');
+    : matching
+      ? t('results.matching')
+      : `${t('offers.none')} · ${t('offers.elsewhere')}`;
   const notes = [
     closest[0]?.matchType === 'exact' && { label: t('offers.exact'), tone: 'inverse' as const },
     closest[0]?.sample && { label: t('offers.sample'), tone: 'quiet' as const },
@@ -66,7 +68,7 @@ export function ItemCard({ item, photo, matching, ownedAlike, onPress }: Props):
         <View style={styles.previews}>
           {closest.map((offer) => (
             <View key={offer.id} style={styles.preview}>
-              <Picture uri={offer.imageUrl} style={styles.picture} />
+              <ProductPicture uri={offer.imageUrl} />
               <Text variant="caption" centered numberOfLines={1}>
                 {formatMoney(offer)}
               </Text>
@@ -85,5 +87,4 @@ const useStyles = themedStyles((colors) => ({
   notes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
   previews: { flexDirection: 'row', gap: space.sm },
   preview: { flex: 1, maxWidth: '23.3%', gap: 2 },
-  picture: { height: 96, borderRadius: radius.small, backgroundColor: colors.productBackdrop },
 }));

@@ -22,7 +22,7 @@ import { AddToWardrobeButton } from '../offers/AddToWardrobeButton';
 import { OfferRow } from '../offers/OfferRow';
 import { StoreSearches } from '../offers/StoreSearches';
 import { ItemCrop, type ScanPhoto } from '../photo/ItemCrop';
-import { cheapestOffer } from './outfits';
+import { cheapestOffer, closestFirst } from './outfits';
 import { RefineForm } from './RefineForm';
 import { RefinementPills } from './RefinementPills';
 import { ScreenSheet } from './ScreenSheet';
@@ -80,10 +80,12 @@ export function OffersSheet({ item, photo, matching, ownedAlikeId, onClose }: Pr
     if (matching || (isRefined && refined.loading)) return <LoadingState />;
     if (refined.error) return <ErrorState error={refined.error} onRetry={refined.reload} />;
     if (offers.length === 0) return <EmptyState icon="magnify" title={t('offers.none')} />;
+    const closest = offers.length > 1 && closestFirst(offers, currency)[0];
     return offers.map((offer) => (
       <OfferRow
         key={offer.id}
         offer={offer}
+        closest={offer === closest}
         lowest={hasLowestPrice(offer, offers)}
         onPress={() => navigation.navigate('ItemDetail', { offer, category, item: { ...item, offers } })}
       />

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber } from '../../i18n/format';
 import { call } from '../../services/api';
 import { showError, showToast } from '../../services/prompts';
 import { useAppSelector } from '../../store/hooks';
@@ -19,8 +18,8 @@ import { WholeLookSheet } from './WholeLookSheet';
 interface Props {
   scanId: string;
   outfit: Outfit;
-  /** The person's number, where the photo has more than one outfit. */
-  number?: number;
+  /** Given where several outfits are listed. */
+  title?: string;
   photo: ScanPhoto;
   matching: boolean;
   ownedAlike: Map<string, string>;
@@ -30,7 +29,7 @@ interface Props {
 export function OutfitSection({
   scanId,
   outfit,
-  number,
+  title,
   photo,
   matching,
   ownedAlike,
@@ -63,9 +62,9 @@ export function OutfitSection({
 
   return (
     <View style={styles.outfit}>
-      {number !== undefined && (
+      {title !== undefined && (
         <Text variant="strong" role="heading" aria-level={2}>
-          {person === null ? t('results.otherPieces') : t('results.person', { number: formatNumber(number) })}
+          {title}
         </Text>
       )}
       {items.length > 1 && (matching || items.some(({ offers }) => offers.length > 0)) && (

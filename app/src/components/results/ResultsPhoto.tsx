@@ -1,16 +1,15 @@
 import type { DetectedItem } from '@outfit/contract';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../store/hooks';
+import { thumbnailPath } from '../../store/scans/persistence';
 import { selectScanResult, type ScanEntry } from '../../store/scans/slice';
-import { COLUMN_WIDTH, space } from '../../styles/theme';
 import { clamp, type Size } from '../photo/geometry';
 import type { ScanPhoto } from '../photo/ItemCrop';
 import { PhotoStage } from '../photo/PhotoStage';
 import { useViewport, type Viewport } from '../photo/useViewport';
 import { ScanSweep } from '../scan/ScanSweep';
 import { useScanPhoto } from '../scan/useScanPhoto';
+import { usePhotoRoom } from './ResultsLayout';
 
 export interface ShownPhoto extends ScanPhoto {
   viewport: Viewport;
@@ -20,19 +19,17 @@ export interface ShownPhoto extends ScanPhoto {
 
 const USUAL_SIZE = { width: 3, height: 4 };
 const LEAST_HEIGHT = 160;
-/** Leaves the first item in view under the photo. */
-const SHARE_OF_WINDOW = 0.52;
 
-export function useResultsPhoto(scan: ScanEntry | undefined): ShownPhoto {
-  const window = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const uri = useScanPhoto(scan);
+export function useResultsPhoto(scan: ScanEntry | undefined, twoColumns = false): ShownPhoto {
+  const { width, height: mostHeight } = usePhotoRoom(twoColumns);
+  const full = useScanPhoto(scan);
+  const thumbnail = useScanPhoto(full ? undefined : scan, thumbnailPath);
+  const uri = full ?? thumbnail;
   const result = useAppSelector((state) => scan && selectScanResult(state, scan.id));
   const [loadedSize, onSize] = useState<Size>(USUAL_SIZE);
   const size = result ?? loadedSize;
   const aspect = size.width / size.height;
-  const width = Math.min(window.width, COLUMN_WIDTH) - 2 * (space.edge + Math.max(insets.left, insets.right));
-  const height = Math.round(clamp(width / aspect, LEAST_HEIGHT, window.height * SHARE_OF_WINDOW));
+  const height = Math.round(clamp(width / aspect, LEAST_HEIGHT, mostHeight));
   const busy =
     scan?.status === 'queued'
       ? scan.unprepared

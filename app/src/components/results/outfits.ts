@@ -1,4 +1,6 @@
-import { arrangeOffers, comparePrices, type DetectedItem, type Offer } from '@outfit/contract';
+import { arrangeOffers, type Box, comparePrices, type DetectedItem, type Offer } from '@outfit/contract';
+import { i18n } from '../../i18n';
+import { formatNumber } from '../../i18n/format';
 
 export interface Outfit {
   /** Null for the items that nobody wears. */
@@ -14,6 +16,20 @@ export function outfitsOf(items: DetectedItem[]): Outfit[] {
   return [...new Set(items.map(({ person }) => person))]
     .sort((a, b) => (a ?? Infinity) - (b ?? Infinity))
     .map((person) => ({ person, items: ordered.filter((item) => item.person === person) }));
+}
+
+export const outfitName = (outfit: Outfit, all: Outfit[]): string =>
+  outfit.person === null
+    ? i18n.t('results.otherPieces')
+    : i18n.t('results.person', { number: formatNumber(all.indexOf(outfit) + 1) });
+
+/** The upper part of an outfit and the head above it, by which its wearer is recognised. */
+export function portraitOf({ items }: Outfit): Box {
+  const boxes = items.map(({ box }) => box);
+  const [x, y] = [Math.min(...boxes.map((box) => box.x)), Math.min(...boxes.map((box) => box.y))];
+  const w = Math.max(...boxes.map((box) => box.x + box.w)) - x;
+  const h = Math.max(...boxes.map((box) => box.y + box.h)) - y;
+  return { x, y: y - 0.15 * h, w, h: 0.6 * h };
 }
 
 /** Exact matches by price, then the alternatives that look most like the item. */

@@ -2,16 +2,17 @@ import { listTrends, type TrendCard } from '@outfit/contract';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n';
 import { call } from '../../services/api';
 import { selectOnline } from '../../store/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
-import { radius, space, themedStyles } from '../../styles/theme';
+import { space } from '../../styles/theme';
 import { Badge } from '../common/Badge';
-import { Picture } from '../common/Picture';
+import { Strip } from '../common/Strip';
 import { Text } from '../common/Text';
 import { Touch } from '../common/Touch';
+import { ProductPicture } from '../offers/ProductPicture';
 
 function useTrends(): TrendCard[] {
   const locale = useLanguage();
@@ -34,7 +35,6 @@ function useTrends(): TrendCard[] {
 
 /** Runs to the screen's edges, and takes no room while it has no cards. */
 export function TrendsStrip(): ReactElement | null {
-  const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const trends = useTrends();
@@ -44,7 +44,7 @@ export function TrendsStrip(): ReactElement | null {
       <Text variant="strong" role="heading" aria-level={2} style={styles.heading}>
         {t('trends.title')}
       </Text>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.cards}>
+      <Strip>
         {trends.map(({ id, title, imageUrl, reason, sample }) => {
           const tag = t(sample ? 'offers.sample' : `trends.${reason}`);
           return (
@@ -54,7 +54,7 @@ export function TrendsStrip(): ReactElement | null {
               onPress={() => navigation.navigate('Trend', { id })}
               style={styles.card}
             >
-              <Picture uri={imageUrl} contentFit="cover" style={styles.picture} />
+              <ProductPicture uri={imageUrl} />
               <Text variant="label" numberOfLines={2}>
                 {title}
               </Text>
@@ -64,16 +64,14 @@ export function TrendsStrip(): ReactElement | null {
             </Touch>
           );
         })}
-      </ScrollView>
+      </Strip>
     </View>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   strip: { gap: space.sm },
   heading: { paddingHorizontal: space.edge },
-  cards: { gap: space.md, paddingHorizontal: space.edge },
   card: { width: 120, gap: 6 },
-  picture: { width: 120, height: 160, borderRadius: radius.tile, backgroundColor: colors.productBackdrop },
   tag: { position: 'absolute', top: 6, start: 6 },
-}));
+});

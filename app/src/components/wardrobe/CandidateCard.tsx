@@ -53,12 +53,14 @@ export const CandidateCard = memo(function CandidateCard({
       </View>
       <View style={styles.caption}>
         <View style={styles.words}>
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={doubt ? 1 : 2}>
             {item.name}
           </Text>
-          <Text variant="caption" color={doubt ? 'danger' : 'muted'} numberOfLines={1}>
-            {t(doubt ?? `garments.category.${item.category}`)}
-          </Text>
+          {doubt && (
+            <Text variant="caption" color="danger" numberOfLines={1}>
+              {t(doubt)}
+            </Text>
+          )}
         </View>
         <IconButton
           icon="pencil-outline"

@@ -16,6 +16,8 @@ interface Props {
   query?: string;
   /** Unset while nothing is being selected. */
   selectedIds?: string[];
+  /** Without the pills. */
+  unfiltered?: boolean;
   onPress(id: string): void;
   onLongPress?(id: string): void;
 }
@@ -28,7 +30,14 @@ const STATE_FILTERS: Partial<Record<Filter, string>> = {
 };
 
 /** Category pills with counts over a grid of garments. */
-export function ItemGrid({ items, query = '', selectedIds, onPress, onLongPress }: Props): ReactElement {
+export function ItemGrid({
+  items,
+  query = '',
+  selectedIds,
+  unfiltered,
+  onPress,
+  onLongPress,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const wearDates = useAppSelector(selectWearDates);
   const [filter, setFilter] = useState<Filter>('all');
@@ -43,24 +52,26 @@ export function ItemGrid({ items, query = '', selectedIds, onPress, onLongPress 
 
   return (
     <View style={styles.fill}>
-      <PillGroup scroll>
-        {[...groups]
-          .filter(([each, { length }]) => length > 0 || each === 'all' || each === filter)
-          .map(([each, { length }]) => (
-            <Pill
-              key={each}
-              label={t(STATE_FILTERS[each] ?? `garments.category.${each}`)}
-              count={length}
-              selected={each === filter}
-              onPress={() => setFilter(each)}
-            />
-          ))}
-      </PillGroup>
+      {!unfiltered && (
+        <PillGroup scroll>
+          {[...groups]
+            .filter(([each, { length }]) => length > 0 || each === 'all' || each === filter)
+            .map(([each, { length }]) => (
+              <Pill
+                key={each}
+                label={t(STATE_FILTERS[each] ?? `garments.category.${each}`)}
+                count={length}
+                selected={each === filter}
+                onPress={() => setFilter(each)}
+              />
+            ))}
+        </PillGroup>
+      )}
       <TileGrid
         key={filter}
         tiles={groups.get(filter) ?? []}
         keyOf={({ id }) => id}
-        tileWidth={112}
+        tileWidth={106}
         heightAt={(width) => width}
         render={(item) => (
           <ItemTile

@@ -42,22 +42,22 @@ const itemFromOffer = (offer: Offer, tags: Tags): Draft<'wardrobe'> => ({
   currency: offer.currency,
 });
 
+/** It takes the detected item's id, by which Results knows that it is saved. */
 async function itemFromScan({ scanId, id }: DetectedItem): Promise<Draft<'wardrobe'>> {
   const garment = await call(pictureScanItem, { body: { scanId, itemId: id } });
-  return newItem(garment, garment.imageUrl);
+  return { ...newItem(garment, garment.imageUrl), id };
 }
 
 export type WardrobeSource =
   { item: DetectedItem; offer?: Offer } | { offer: Offer; category: Category; type?: Tags['type'] };
 
-/** Saves an offer, which works offline, or else the scan's own cut-out of the item. Resolves to the new item's id. */
+/** Saves an offer, which works offline, or else the scan's own cut-out of the item. */
 export const addToWardrobe =
-  (source: WardrobeSource, status: WardrobeItem['status'] = 'wishlist'): AppThunk<Promise<string>> =>
+  (source: WardrobeSource, status: WardrobeItem['status'] = 'wishlist'): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const userId = selectUserId(getState());
     let item: Draft<'wardrobe'>;
     if (!('item' in source)) item = itemFromOffer(source.offer, source);
     else item = source.offer ? itemFromOffer(source.offer, source.item) : await itemFromScan(source.item);
     if (selectUserId(getState()) === userId) dispatch(editRecords({ wardrobe: [{ ...item, status }] }));
-    return item.id;
   };
