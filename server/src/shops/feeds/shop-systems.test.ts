@@ -250,6 +250,18 @@ test.each(['/*<![CDATA[*/ JSON /*]]>*/', '//<![CDATA[\n[JSON]\n//]]>', '<!-- JSO
   },
 );
 
+test("follows a graph's references, and reads prices under numbered keys", async () => {
+  const prices = { 0: { price: '70', priceCurrency: 'EUR' }, 1: { price: '90', priceType: 'ListPrice' } };
+  const graph = [
+    { '@type': 'Product', name: 'Coat', image: { '@id': '#picture' }, offers: [{ '@id': '#offer' }] },
+    { '@id': '#picture', contentUrl: 'a.png' },
+    { '@id': '#offer', priceSpecification: prices },
+  ];
+  expect(await readContent(JSON.stringify({ '@graph': graph }))).toMatchObject([
+    { picture: 'a.png', price: '70.00', wasPrice: '90.00', currency: 'EUR' },
+  ]);
+});
+
 test("visits no page that the shop's robots.txt forbids, and none while it cannot be read", async () => {
   const shop = await startShopSite({ '/robots.txt': 'User-agent: AiOutfitFinder\nDisallow: /*/private' });
   const pages = ['/en/private', '/en/open'].map((path) => `<url><loc>${shop.url}${path}</loc></url>`);

@@ -54,8 +54,8 @@ export const HEAD_LAST: Partial<Record<Meaning, string>> = {
   heels: 'heels pumps stiletto パンプス 高跟鞋',
   sandals: 'sandal flip_flop slides sandalet サンダル 凉鞋 샌들 сандалии босоножки sandały',
   flats: 'flats ballet_flat ballerina балетки',
-  loafers: 'loafer moccasin mokassin ローファー лоферы',
-  dress_shoes: 'dress_shoe formal_shoe brogue oxfords',
+  loafers: 'loafer moccasin mokassin モカシン ローファー лоферы',
+  dress_shoes: 'dress_shoe formal_shoe brogue derbies oxfords',
   any_bag:
     'bag handbag citybag purse satchel briefcase *tasche tas tassen handtas *taske *väska *veske *laukku çanta çantası バッグ 包包 手提包 가방 сумка сумки torebka kabelka',
   shoulder_bag: 'shoulder_bag crossbody crossbody_bag messenger_bag umhängetasche schultertasche schoudertas',

@@ -20,6 +20,8 @@ test.each([
   ['Canvas tote', 'Accessories', 'bag', 'tote'],
   ['Racer tank', 'Women > Tops > Bras & Tanks', 'top', 'tank_top'],
   ['Tiger', 'Home > Women > Coats & Jackets', 'outerwear', undefined],
+  ['Bracelet de bras', '', 'accessory', 'bracelet'],
+  ['Fleur de lis scarf', '', 'accessory', 'scarf'],
   ['Aurora', '196', 'accessory', 'necklace'],
   ['Block button up', '', 'top', 'shirt'],
   ['Powder jacket', 'Snowboard > Jackets', 'outerwear', undefined],
@@ -51,6 +53,7 @@ test.each([
   [{ gender: 'male', ageGroup: 'toddler' }, 'children'],
   [{ productType: 'Baby > Tops' }, 'children'],
   [{ productType: 'Kids > Unisex > Tops' }, 'children'],
+  [{ title: 'Le Bambino bag', productType: 'Women > Bags' }, 'women'],
   [{ category: '182' }, 'children'],
   [{ size: '3-4 Y' }, 'children'],
 ])('tells who %j is for', (row, wearer) => expect(wearerOf(row)).toBe(wearer));

@@ -42,6 +42,8 @@ function headOf(name: string): Meaning | undefined {
   const tokens = name.replace(UNSPACED, ' $& ').match(/[\p{L}\p{M}]+/gu) ?? [];
   const found: Word[] = [];
   for (let at = 0; at < tokens.length; at++) {
+    // What follows only describes: a "bracelet de bras" is no bra.
+    if (found.length > 0 && tokens[at] === 'de') break;
     const phrase = tokens[at + 1] ? lookUp(`${tokens[at]}_${tokens[at + 1]}`) : undefined;
     const word = phrase ?? lookUp(tokens[at]!) ?? WORDS.get(COMPOUND_END.exec(tokens[at]!)?.[1] ?? '');
     if (word?.leads && at === 0) return word.meaning;

@@ -25,7 +25,7 @@ const SIGNS = new Map(Object.entries({
   '€': 'EUR', euro: 'EUR', '£': 'GBP', '₹': 'INR', '₩': 'KRW', '원': 'KRW', '円': 'JPY', '₺': 'TRY', tl: 'TRY', '₽': 'RUB', руб: 'RUB',
   '₴': 'UAH', грн: 'UAH', '₪': 'ILS', '₫': 'VND', '฿': 'THB', '₱': 'PHP', zł: 'PLN', kč: 'CZK', ft: 'HUF', lei: 'RON', rp: 'IDR',
   rm: 'MYR', r$: 'BRL', us$: 'USD', ca$: 'CAD', a$: 'AUD', au$: 'AUD', c$: 'CAD', nz$: 'NZD', hk$: 'HKD', s$: 'SGD', nt$: 'TWD', mx$: 'MXN',
-  euros: 'EUR', zl: 'PLN', лв: 'BGN', din: 'RSD', đ: 'VND', rmb: 'CNY', '৳': 'BDT', '₦': 'NGN', '₸': 'KZT', 's/': 'PEN', ksh: 'KES', kd: 'KWD',
+  euros: 'EUR', zl: 'PLN', лв: 'BGN', din: 'RSD', đ: 'VND', vnđ: 'VND', บาท: 'THB', 'e£': 'EGP', rmb: 'CNY', '৳': 'BDT', '₦': 'NGN', '₸': 'KZT', 's/': 'PEN', ksh: 'KES', kd: 'KWD',
   رس: 'SAR', دإ: 'AED', جم: 'EGP', دك: 'KWD', r: '', р: '', $: '', '¥': '', '元': '', kr: '', rs: '', fr: '', '': '',
 }));
 
@@ -92,18 +92,20 @@ function readNumber(number: string, context: PriceContext): string | Skip {
   return `${digits || 0}.${role === 'decimal' ? fraction : 0}`;
 }
 
-const PRICE = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’ ]*\d)?)(?:[.,/][-–])?(\D*)$/u;
+const PRICE = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’ ]*\d)?)([.,/][-–])?(\D*)$/u;
+
+const CODE_WITH_SIGN = /^\p{Sc}?([A-Z]{3})\p{Sc}?$/u;
 
 export function parsePrice(text: string, context: PriceContext = {}): ParsedPrice | Skip {
   const written = withoutExponent(westernDigits(text.length > 60 ? '' : text).trim(), 2);
   if (written === undefined) return { reason: SKIP.roundedPrice, value: text };
-  const [, before = '', number, after = ''] = PRICE.exec(written) ?? [];
-  const labels = [after, before].map((label) => label.replace(/[\s.']/g, ''));
+  const [, before = '', number, noCents, after = ''] = PRICE.exec(written) ?? [];
+  const labels = [after, before].map((label) => label.replace(/[\s.'*]/g, '').replace(CODE_WITH_SIGN, '$1'));
   if (!number || labels.some((label) => !currencyOf(label) && !SIGNS.has(label.toLowerCase()))) {
     return { reason: SKIP.badPrice, value: text };
   }
   const currency = labels.map(currencyOf).find(Boolean) ?? context.currency;
-  const amount = readNumber(number, { ...context, currency });
+  const amount = readNumber(number, { ...context, currency, ...(noCents?.[0] === ',' && { decimal: ',' }) });
   if (typeof amount !== 'string') return { ...amount, value: text };
   // Given a string, the formatter rounds in decimal.
   return { amount: formatOf(currency).format(amount as `${number}`), currency };

@@ -50,16 +50,16 @@ export function wearerOf(row: FeedRow): Department | 'children' | undefined {
     fold(field ?? '').replaceAll('’', "'"),
   );
   const [title, ageGroup] = [fold(row.title ?? '').replaceAll('’', "'"), fold(row.ageGroup ?? '')];
+  const [gender = '', productType = '', category = '', tags = ''] = fields;
   const isForChildren = (text: string): boolean =>
     (CHILDREN.test(text) || CHILD_LABEL.test(text)) && !namesAdults(text);
   const saysChildren =
     isForChildren(ageGroup) ||
     fields.some(isForChildren) ||
     GOOGLE_BABY_IDS.has(Number(row.category)) ||
-    (CHILDREN.test(title) && !namesAdults(title)) ||
+    (CHILDREN.test(title) && ![title, productType].some(namesAdults)) ||
     CHILD_SIZE.test(fold(row.size ?? ''));
   if (saysChildren && !ageGroup.startsWith('adult')) return 'children';
-  const [gender = '', productType = '', category = '', tags = ''] = fields;
   return (
     SHORT_GENDERS.get(gender) ?? [gender, productType, title, category, tags].map(departmentIn).find(Boolean)
   );

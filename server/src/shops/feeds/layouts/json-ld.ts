@@ -31,8 +31,12 @@ const offersOf = (product: Node): Node[] =>
       : [offer];
   });
 
+/** WooCommerce plugins turn the list into an object with the keys 0 and 1. */
+const specificationsOf = (offer: Node): Node[] =>
+  nodesOf(offer.priceSpecification).flatMap((given) => nodesOf('0' in given ? Object.values(given) : given));
+
 function rowOf(product: Node, offer: Node): FeedRow {
-  const specifications = nodesOf(offer.priceSpecification).filter(
+  const specifications = specificationsOf(offer).filter(
     (price) => !price.validForMemberTier && !isA(price, /Delivery|Payment/),
   );
   const former = specifications.find((price) =>
@@ -93,12 +97,27 @@ function productRows(product: Node): FeedRow[] {
 
 const DEEPEST_WRAPPING = 6;
 
+/** In a graph, a product may name its offers, picture and brand by `@id` alone. */
+function withReferences(product: Node, graph: readonly Node[]): Node {
+  const resolved = (value: unknown): unknown =>
+    (isNode(value) &&
+      Object.keys(value).join() === '@id' &&
+      graph.find((node) => node['@id'] === value['@id'])) ||
+    value;
+  const linked = ['offers', 'image', 'brand'].filter((key) => product[key]);
+  return {
+    ...product,
+    ...Object.fromEntries(linked.map((key) => [key, [product[key]].flat().map(resolved)])),
+  };
+}
+
 /** A page's own products, and not those that they merely recommend. */
 export function jsonLdRows(value: unknown, depth = 0): FeedRow[] {
   if (depth > DEEPEST_WRAPPING) return [];
-  return nodesOf(value).flatMap((node) =>
+  const nodes = nodesOf(value);
+  return nodes.flatMap((node) =>
     isA(node, /(^|[/:])(Individual)?Product(Group)?$/i)
-      ? productRows(node)
+      ? productRows(withReferences(node, nodes))
       : jsonLdRows(node['@graph'] ?? node.mainEntity ?? node.itemListElement ?? node.item, depth + 1),
   );
 }
