@@ -121,11 +121,8 @@ test('two fingers beside a small piece enlarge and turn it, in one step to undo'
     (await recordsOnServer(app, user, 'stylebooks'))[0]?.looks[0]?.pieces.map(({ placement }) => placement);
   await expect.poll(placements).toMatchObject([{ rotation: 0 }, { rotation: 0 }, {}]);
   const { size, rotation } = (await placements())![2]!;
-  // A gesture starts only after the fingers have moved a little.
-  expect(size / 0.28).toBeGreaterThan(1.35);
-  expect(size / 0.28).toBeLessThan(1.7);
-  expect(rotation).toBeGreaterThan(0.9);
-  expect(rotation).toBeLessThan(1.25);
+  expect(size).toBeCloseTo((0.28 * 100) / 60, 1);
+  expect(rotation).toBeCloseTo(1.2, 1);
   await page.context().close();
 });
 

@@ -153,8 +153,8 @@ describe.skipIf(!data)('scanning a photo', () => {
       reach: [25, 100],
     });
     await expect
-      .poll(async () => (await shown(page, 'photo').boundingBox())!.width)
-      .toBeGreaterThan(1.5 * before.width);
+      .poll(async () => (await shown(page, 'photo').boundingBox())!.width / before.width)
+      .toBeCloseTo(4, 1);
     expect(await drawnAt(page, bottom)).toEqual(near(box));
     await press(page, 'Zoom out');
 

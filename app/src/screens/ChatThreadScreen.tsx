@@ -1,8 +1,7 @@
 import { type ChatMessage, listChatMessages } from '@outfit/contract';
-import { type ReactElement, useCallback, useRef } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Question, Reply, Typing } from '../components/chat/Bubble';
+import { Conversation } from '../components/chat/Conversation';
 import { MessageBox } from '../components/chat/MessageBox';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
@@ -13,7 +12,6 @@ import { confirm, showError } from '../services/prompts';
 import { ask, deleteThread } from '../store/chatActions';
 import { messagesLoaded, selectMessages, selectThreads } from '../store/chatSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { space } from '../styles/theme';
 import { useRequest } from '../utils/useRequest';
 
 function followUpsTo(last?: ChatMessage): string[] {
@@ -25,7 +23,6 @@ export function ChatThreadScreen({ route, navigation }: ScreenProps<'ChatThread'
   const { id, isNew } = route.params;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const list = useRef<ScrollView>(null);
   const messages = useAppSelector((state) => selectMessages(state, id));
   const title = useAppSelector((state) => selectThreads(state)?.find((thread) => thread.id === id)?.title);
   const waiting = messages?.some(({ status }) => status === 'sending');
@@ -48,7 +45,6 @@ export function ChatThreadScreen({ route, navigation }: ScreenProps<'ChatThread'
     await dispatch(deleteThread(id)).then(navigation.goBack, showError);
   }
 
-  const showNewest = (): void => list.current?.scrollToEnd({ animated: false });
   return (
     <Screen
       back
@@ -70,29 +66,9 @@ export function ChatThreadScreen({ route, navigation }: ScreenProps<'ChatThread'
         />
       }
     >
-      <ScrollView
-        ref={list}
-        role="log"
-        aria-live="polite"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.messages}
-        onContentSizeChange={showNewest}
-        onLayout={showNewest}
-      >
+      <Conversation messages={messages ?? []} waiting={waiting}>
         {!messages && (error ? <ErrorState error={error} onRetry={reload} /> : <LoadingState />)}
-        {messages?.map((message) =>
-          message.role === 'user' ? (
-            <Question key={message.id} message={message} />
-          ) : (
-            <Reply key={message.id} message={message} />
-          ),
-        )}
-        {waiting && <Typing />}
-      </ScrollView>
+      </Conversation>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  messages: { flexGrow: 1, gap: space.md, paddingHorizontal: space.edge, paddingTop: space.sm },
-});

@@ -6,6 +6,7 @@ import { IconButton } from '../components/common/IconButton';
 import { Pill, PillGroup } from '../components/common/Pill';
 import { Screen } from '../components/common/Screen';
 import { ErrorState, LoadingState } from '../components/common/States';
+import { NO_ZOOM } from '../components/photo/geometry';
 import { ZoomButton } from '../components/photo/ZoomButton';
 import { OffersSheet } from '../components/results/OffersSheet';
 import { NoClothing, ScanFailure } from '../components/results/Outcomes';
@@ -55,6 +56,11 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
   const selected = items.find(({ id }) => id === selectedId);
   const select = ({ id }: DetectedItem): void => setSelectedId(id);
   const editBoxes = (): void => navigation.navigate('BoxEditor', { scanId });
+
+  function narrowTo(outfit?: Outfit): void {
+    setPerson(outfit?.person);
+    photo.viewport.setZoom(NO_ZOOM);
+  }
 
   function renderOutcome(): ReactElement | ReactElement[] {
     if (scan?.status === 'failed') return <ScanFailure scan={scan} />;
@@ -114,9 +120,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
       }
     >
       <ResultsLayout photo={photoWithTools}>
-        {outfits.length > 1 && (
-          <PeoplePicker {...{ outfits, photo, chosen }} onChoose={(outfit) => setPerson(outfit?.person)} />
-        )}
+        {outfits.length > 1 && <PeoplePicker {...{ outfits, photo, chosen }} onChoose={narrowTo} />}
         {renderOutcome()}
       </ResultsLayout>
       {selected && (

@@ -67,7 +67,7 @@ export function ScanScreen(): ReactElement {
                 onPress={() => navigation.navigate('ScanHistory')}
               />
             </View>
-            <Strip>
+            <Strip key={scans[0]?.id}>
               {scans.slice(0, RECENT).map((scan) => (
                 <ScanCard key={scan.id} scan={scan} width={CARD_WIDTH} selection={selection} />
               ))}

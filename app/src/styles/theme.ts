@@ -11,6 +11,8 @@ const light = {
   backdrop: '#F2F0E8',
   /** Behind shops' pictures, which are mostly shot on white. */
   productBackdrop: '#FFFFFF',
+  /** A picture that is on its way, on any ground. */
+  placeholder: 'rgba(140, 128, 104, 0.16)',
   accent: '#F4C753',
   accentSoft: '#FFE9B1',
   onAccent: '#1E1E1E',

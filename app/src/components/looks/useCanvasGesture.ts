@@ -1,8 +1,9 @@
 import type { Placement } from '@outfit/contract';
 import { useEffect } from 'react';
-import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { type FingerPair, fingerPair } from '../../utils/fingers';
 import { CANVAS_RATIO, withinCanvas } from './layout';
 
 export interface PlacedPiece {
@@ -39,38 +40,26 @@ function pieceInGrip(pieces: PlacedPiece[], grip: Grip, selectedKey?: string): P
 
 /** Drags, pinches and turns one piece at a time. `held` is that piece as the fingers have it. */
 export function useCanvasGesture({ width, pieces, selectedKey, onSelect, onPlace }: Canvas): {
-  gesture: ComposedGesture;
+  gesture: PanGesture;
   held: SharedValue<PlacedPiece | undefined>;
 } {
   const height = width / CANVAS_RATIO;
   const grip = useSharedValue<Grip>({ x: 0, y: 0, fingers: 0 });
   const held = useSharedValue<PlacedPiece | undefined>(undefined);
-  const running = useSharedValue(0);
+  const lastPair = useSharedValue<FingerPair | undefined>(undefined);
+  const holding = useSharedValue(false);
 
   // Let go only once the look has the new placement, or the piece would jump back for a frame.
   useEffect(() => {
-    if (running.get() === 0) held.set(undefined);
-  }, [pieces, held, running]);
+    if (!holding.get()) held.set(undefined);
+  }, [pieces, held, holding]);
 
-  const start = (): void => {
-    'worklet';
-    running.set(running.get() + 1);
-    if (running.get() > 1 && held.get()) return;
-    const piece = pieceInGrip(pieces, grip.get(), selectedKey);
-    held.set(piece);
-    if (piece) scheduleOnRN(onSelect, piece.key);
-  };
-  // Two fingers drag, pinch and turn at once, which is one step to undo.
-  const end = (): void => {
-    'worklet';
-    running.set(running.get() - 1);
-    const piece = held.get();
-    if (running.get() === 0 && piece) scheduleOnRN(onPlace, piece.key, piece.placement);
-  };
   const move = (right: number, down: number, scale: number, turn: number): void => {
     'worklet';
-    const piece = held.get();
+    const piece = holding.get() ? held.get() : pieceInGrip(pieces, grip.get(), selectedKey);
     if (!piece) return;
+    if (!holding.get()) scheduleOnRN(onSelect, piece.key);
+    holding.set(true);
     const { x, y, size, rotation } = piece.placement;
     const moved = {
       x: x + right / width,
@@ -81,26 +70,29 @@ export function useCanvasGesture({ width, pieces, selectedKey, onSelect, onPlace
     held.set({ key: piece.key, placement: withinCanvas(moved) });
   };
 
-  const gesture = Gesture.Simultaneous(
-    Gesture.Pan()
-      .minDistance(4)
-      .averageTouches(true)
-      .onTouchesDown(({ allTouches }) => {
-        const [a, b = a] = allTouches;
-        if (a && b)
-          grip.set({ x: (a.x + b.x) / 2 / width, y: (a.y + b.y) / 2 / height, fingers: allTouches.length });
-      })
-      .onStart(start)
-      .onEnd(end)
-      .onChange(({ changeX, changeY }) => move(changeX, changeY, 1, 0)),
-    Gesture.Pinch()
-      .onStart(start)
-      .onEnd(end)
-      .onChange(({ scaleChange }) => move(0, 0, scaleChange, 0)),
-    Gesture.Rotation()
-      .onStart(start)
-      .onEnd(end)
-      .onChange(({ rotationChange }) => move(0, 0, 1, rotationChange)),
-  );
+  const gesture = Gesture.Pan()
+    .minDistance(4)
+    .averageTouches(true)
+    .onTouchesDown(({ allTouches }) => {
+      const pair = fingerPair(allTouches);
+      const at = pair ?? allTouches[0];
+      lastPair.set(pair);
+      if (at) grip.set({ x: at.x / width, y: at.y / height, fingers: allTouches.length });
+    })
+    .onTouchesMove(({ allTouches }) => {
+      const [before, now] = [lastPair.get(), fingerPair(allTouches)];
+      lastPair.set(now);
+      if (!before || !now) return;
+      const turn = now.angle - before.angle;
+      // The short way round, where the angle passes from π to -π.
+      move(0, 0, now.span / before.span, Math.atan2(Math.sin(turn), Math.cos(turn)));
+    })
+    .onChange(({ changeX, changeY }) => move(changeX, changeY, 1, 0))
+    // All that the fingers did until they lifted is one step to undo.
+    .onFinalize(() => {
+      const piece = held.get();
+      if (holding.get() && piece) scheduleOnRN(onPlace, piece.key, piece.placement);
+      holding.set(false);
+    });
   return { gesture, held };
 }

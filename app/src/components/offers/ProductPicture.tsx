@@ -39,7 +39,7 @@ export function ProductPicture({ uri, label, height }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  frame: { overflow: 'hidden', backgroundColor: colors.hairline },
+  frame: { overflow: 'hidden', backgroundColor: colors.placeholder },
   tile: { aspectRatio: TILE_RATIO, borderRadius: radius.small },
   large: { maxWidth: '100%', alignSelf: 'center', borderRadius: radius.tile },
   loaded: { backgroundColor: colors.productBackdrop },

@@ -6,6 +6,7 @@ import {
   type PanGesture,
   type PinchGesture,
 } from 'react-native-gesture-handler';
+import { type FingerPair, fingerPair } from '../../utils/fingers';
 import { createSignal } from '../../utils/signal';
 import { placeIn, zoomHolding, type Point } from './geometry';
 import type { Viewport } from './useViewport';
@@ -33,17 +34,16 @@ type Follow = (finger: Point, factor?: number) => void;
 
 interface Touches {
   start: Point;
-  betweenFingers: Point;
   movedAt: number;
   drag?: DragSession;
-  pinch?: Follow;
+  pinch?(fingers: FingerPair): void;
 }
 
 const CLICK_AFTER_DRAG_MS = 200;
 
 function createStageGesture(current: () => Stage): StageGesture {
   // One object, since the worklets plugin copies plain variables into gesture callbacks.
-  const touches: Touches = { start: { x: 0, y: 0 }, betweenFingers: { x: 0, y: 0 }, movedAt: 0 };
+  const touches: Touches = { start: { x: 0, y: 0 }, movedAt: 0 };
 
   function hold(at: Point): Follow {
     const { stage, aspect, zoom, photo, setZoom } = current().viewport;
@@ -57,22 +57,23 @@ function createStageGesture(current: () => Stage): StageGesture {
     touches.movedAt = Date.now();
   }
 
-  // A pinch's own focal point is measured from the view on phones, but from the page in browsers.
-  function trackFingers({ allTouches: [a, b] }: GestureTouchEvent): void {
-    if (a && b) touches.betweenFingers = { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
+  function startPinch({ allTouches }: GestureTouchEvent): void {
+    const first = fingerPair(allTouches);
+    if (!first) return;
+    endDrag(false);
+    const follow = hold(first);
+    touches.pinch = (now) => follow(now, now.span / first.span);
+  }
+
+  function followPinch({ allTouches }: GestureTouchEvent): void {
+    const now = fingerPair(allTouches);
+    if (!now) return;
+    touches.pinch?.(now);
+    touches.movedAt = Date.now();
   }
 
   const pinch = (): PinchGesture =>
-    Gesture.Pinch()
-      .runOnJS(true)
-      .onTouchesDown(trackFingers)
-      .onTouchesMove(trackFingers)
-      .onStart(() => {
-        endDrag(false);
-        touches.pinch = hold(touches.betweenFingers);
-      })
-      .onUpdate(({ scale }) => touches.pinch?.(touches.betweenFingers, scale))
-      .onEnd(() => endDrag(false));
+    Gesture.Pinch().runOnJS(true).onTouchesDown(startPinch).onTouchesMove(followPinch);
 
   const drag = (): PanGesture =>
     Gesture.Pan()
