@@ -20,7 +20,7 @@ import { accountOf } from './users';
 
 export { readProfile };
 
-export const tidyJob = defineJob('accounts-tidy', { cron: '17 * * * *' });
+export const tidyJob = defineJob('accounts-tidy', { everyMinutes: 60 });
 
 interface Dependencies {
   /** Every feature's records of one user. */

@@ -20,7 +20,7 @@ interface Table extends TableShape {
 }
 
 const JOBS = 'pgboss.job';
-const UNFINISHED_JOBS = `where state < 'completed' and not starts_with(name, '__pgboss')`;
+const UNFINISHED_JOBS = `where state < 'completed'`;
 const ROWS_AT_ONCE = 250;
 
 /** Our tables and the job queue, each after the tables that it refers to. */

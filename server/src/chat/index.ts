@@ -23,7 +23,7 @@ import { listExchanges, listThreads, messagesOf, removeThread, requireExchanges 
 export { readOccasion } from './reading';
 
 // Hourly, since a missed run is not made up for and a home server may be off every night.
-const expireChatImages = defineJob('expire-chat-images', { cron: '20 * * * *' });
+const expireChatImages = defineJob('expire-chat-images', { everyMinutes: 60 });
 const ALL = Number.MAX_SAFE_INTEGER;
 
 export function chatFeature(platform: Platform, { forecaster }: { forecaster: Forecaster }): Feature {

@@ -8,11 +8,14 @@ let platform: Platform;
 const echo = defineJob<{ word: string }>('echo');
 const heard: string[] = [];
 let failuresLeft = 1;
+const daily = defineJob('daily', { everyMinutes: 24 * 60 });
+let dailyRuns = 0;
 
 beforeAll(async () => {
   platform = await openTestPlatform({ LOG_LEVEL: 'silent' });
   await platform.db.execute(sql`create table notes (id int primary key, body text)`);
   await platform.jobs.register([
+    daily.handle(async () => void dailyRuns++),
     echo.handle(async ({ word }) => {
       if (word === 'flaky' && failuresLeft-- > 0) throw new Error('not yet');
       heard.push(word);
@@ -78,4 +81,14 @@ test('a job exists only if its transaction commits, and is retried after a failu
   await platform.db.transaction((tx) => platform.jobs.enqueue(echo, { word: "it's $1" }, { tx }));
   await platform.jobs.enqueue(echo, { word: 'flaky' });
   await expect.poll(() => heard).toEqual(["it's $1", 'flaky']);
+});
+
+test("a recurring job's next run is stored, and is made up however late", async () => {
+  const planned = sql`select round(extract(epoch from start_after - created_on) / 3600)::int as hours from pgboss.job where name = 'daily'`;
+  await expect.poll(async () => (await platform.db.execute(planned)).rows).toEqual([{ hours: 24 }]);
+  expect(dailyRuns).toBe(0);
+  await platform.db.execute(
+    sql`update pgboss.job set start_after = now() - interval '3 days' where name = 'daily'`,
+  );
+  await expect.poll(() => dailyRuns).toBe(1);
 });

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 import type { Database, Db } from '../db';
-import type { Job, JobHandler } from './job';
+import type { Job, JobHandler, JobOptions } from './job';
 
 export { defineJob, type Job, type JobHandler } from './job';
 
@@ -16,18 +16,22 @@ export interface EnqueueOptions {
 }
 
 export interface Jobs {
-  enqueue<Data extends object>(job: Job<Data>, data: Data, options?: EnqueueOptions): Promise<void>;
+  /** Returns the job's id. */
+  enqueue<Data extends object>(job: Job<Data>, data: Data, options?: EnqueueOptions): Promise<string>;
+  cancel(job: Pick<Job<object>, 'name'>, id: string, tx: Db): Promise<void>;
   /** Makes the queues exist, so that any process can enqueue. */
   register(handlers: JobHandler[]): Promise<void>;
   /** Runs the registered jobs in this process, until `close`. */
   work(): Promise<void>;
+  /** Those that are due. */
   countWaiting(): Promise<{ name: string; count: number }[]>;
   close(): Promise<void>;
 }
 
-// New jobs are announced at once; one query this often finds retries, schedules and lost signals.
+// New jobs are announced at once; one query this often finds retries, delayed jobs and lost signals.
 const POLL_MS = 2000;
-const DUE_QUEUES = `select distinct name from pgboss.job where state < 'active' and start_after < now()`;
+const PLAN_MS = 60_000;
+const DUE = `state < 'active' and start_after < now()`;
 
 const topicOf = (name: string): string => `job:${name}`;
 
@@ -51,7 +55,8 @@ export async function openJobs(
     db: { executeSql: (text, values) => pool.query(text, values) },
     // This is how soon a dead worker's jobs are noticed; the embedded database has no other workers.
     maintenanceIntervalSeconds: embedded ? 120 : 5,
-    cronWorkerIntervalSeconds: 30,
+    // Its schedules skip a run that falls while no process is up, as a laptop's would every night.
+    schedule: false,
     deleteAfterDays: 1,
   });
   boss.on('error', onError);
@@ -72,12 +77,48 @@ export async function openJobs(
     }
   }
 
+  async function enqueue(
+    { name, retries = 3, timeoutSeconds = 900 }: JobOptions & { name: string },
+    data: object,
+    { tx = db, ...options }: EnqueueOptions = {},
+  ): Promise<string> {
+    const id = await boss.send(name, data, {
+      ...options,
+      retryLimit: retries,
+      retryDelay: 1,
+      retryBackoff: true,
+      expireInSeconds: timeoutSeconds,
+      db: throughTransaction(tx),
+    });
+    if (!id) throw new Error(`No feature handles the job "${name}".`);
+    if (!options.startAfter) await signals.send(tx, topicOf(name));
+    return id;
+  }
+
+  async function queuesWhere(condition: string): Promise<string[]> {
+    const { rows } = await pool.query<{ name: string }>(
+      `select name from pgboss.queue where exists (select from pgboss.job where name = queue.name and ${condition})`,
+    );
+    return rows.map(({ name }) => name);
+  }
+
   async function wakeForDueJobs(): Promise<void> {
-    while (await sleep(POLL_MS, true, { signal: stopping.signal }).catch(() => false)) {
-      // A database that is down has already been reported by its connection.
-      const due = await pool.query<{ name: string }>(DUE_QUEUES).catch(() => undefined);
-      for (const { name } of due?.rows ?? []) signals.deliver(topicOf(name));
+    for (const name of await queuesWhere(DUE)) signals.deliver(topicOf(name));
+  }
+
+  /** Each recurring job's next run waits in its queue, and so outlives this process. */
+  async function planRecurringJobs(): Promise<void> {
+    const planned = await queuesWhere(`state < 'active'`);
+    for (const handler of registered) {
+      if (!handler.everyMinutes || planned.includes(handler.name)) continue;
+      await enqueue(handler, {}, { startAfter: new Date(Date.now() + handler.everyMinutes * 60_000) });
     }
+  }
+
+  async function repeat(step: () => Promise<void>, everyMs: number): Promise<void> {
+    // A database that is down has already been reported by its connection.
+    do await step().catch(() => {});
+    while (await sleep(everyMs, true, { signal: stopping.signal }).catch(() => false));
   }
 
   async function workOn(handler: JobHandler): Promise<void> {
@@ -91,17 +132,10 @@ export async function openJobs(
   }
 
   return {
-    async enqueue({ name, retries = 3, timeoutSeconds = 900 }, data, { tx = db, ...options } = {}) {
-      const id = await boss.send(name, data, {
-        ...options,
-        retryLimit: retries,
-        retryDelay: 1,
-        retryBackoff: true,
-        expireInSeconds: timeoutSeconds,
-        db: throughTransaction(tx),
-      });
-      if (!id) throw new Error(`No feature handles the job "${name}".`);
-      await signals.send(tx, topicOf(name));
+    enqueue,
+
+    async cancel({ name }, id, tx) {
+      await boss.deleteJob(name, id, { db: throughTransaction(tx) });
     },
 
     async register(handlers) {
@@ -118,18 +152,14 @@ export async function openJobs(
           `update pgboss.job set state = 'retry' where state = 'active' and retry_count < retry_limit`,
         );
       }
-      loops.push(wakeForDueJobs());
-      for (const handler of registered) {
-        const { name, cron, retries = 3, timeoutSeconds = 900, concurrency = 1 } = handler;
-        if (cron)
-          await boss.schedule(name, cron, {}, { retryLimit: retries, expireInSeconds: timeoutSeconds });
-        loops.push(...Array.from({ length: concurrency }, () => workOn(handler)));
-      }
+      loops.push(repeat(wakeForDueJobs, POLL_MS), repeat(planRecurringJobs, PLAN_MS));
+      for (const handler of registered)
+        loops.push(...Array.from({ length: handler.concurrency ?? 1 }, () => workOn(handler)));
     },
 
     async countWaiting() {
       const { rows } = await pool.query<{ name: string; count: number }>(
-        `select name, count(*)::int as count from pgboss.job where state < 'active' group by name`,
+        `select name, count(*)::int as count from pgboss.job where ${DUE} group by name`,
       );
       return rows;
     },

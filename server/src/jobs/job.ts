@@ -5,8 +5,8 @@ export interface JobOptions {
   retries?: number;
   /** A job that runs longer is taken to have died with its process, and is run again; 15 minutes unless given. */
   timeoutSeconds?: number;
-  /** Also runs on this schedule, in UTC, with `{}` as its data. */
-  cron?: string;
+  /** Also runs at about this interval, with `{}` as its data. A run that is missed is made up at the next start. */
+  everyMinutes?: number;
 }
 
 /** A kind of job. A job runs at least once, so its handler must bear being repeated. */

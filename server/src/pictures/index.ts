@@ -4,7 +4,7 @@ import { ApiError } from '../http/api-error';
 import { defineJob } from '../jobs';
 import type { Platform } from '../platform';
 import { itemInPhoto } from '../scans/photos';
-import { pictureEachGarment, pictureGarment } from './garments';
+import { pictureEachGarment, pictureGarments } from './garments';
 import { renewEmbeddings } from './renewal';
 import { pictureKey } from './store';
 
@@ -14,7 +14,7 @@ export { listPictureOwners, readAppearances, sweepPictures } from './store';
 const PHOTOS_PER_MINUTE = 120;
 
 const renewPictures = defineJob('renew-pictures', {
-  cron: '50 * * * *',
+  everyMinutes: 60,
   retries: 0,
   timeoutSeconds: 23 * 3600,
 });
@@ -35,7 +35,7 @@ export function picturesFeature(platform: Platform): Feature {
         pictureScanItem,
         async ({ userId, body }) => {
           const { jpeg, item } = await itemInPhoto(platform, userId, body.scanId, body.itemId);
-          return pictureGarment(platform, userId, jpeg, item);
+          return (await pictureGarments(platform, userId, jpeg, [item]))[0]!;
         },
         { perMinute: PHOTOS_PER_MINUTE },
       );

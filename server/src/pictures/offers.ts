@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { productPictureKey } from '../shops/offer-fields';
 import { products } from '../shops/tables';
 import { EMBEDDER_ID } from '../vision/describe/types';
-import { keepPicture, pictureIdOf, picturesAt, pictureUrl, shrink, type Storage } from './store';
+import { keepPicture, pictureIdOf, pictureKey, picturesAt, pictureUrl, shrink, type Storage } from './store';
 import { pictures } from './tables';
 
 async function copyProductPicture(
@@ -18,7 +18,8 @@ async function copyProductPicture(
     .set({ unusedSince: null })
     .where(picturesAt(userId, [pictureUrl(id)]))
     .returning({ id: pictures.id });
-  if (copy) return pictureUrl(id);
+  // A crash can leave a row without its file.
+  if (copy && (await files.get(pictureKey(userId, id)))) return pictureUrl(id);
 
   const jpeg = await files.get(productPictureKey(pictureId));
   if (!jpeg) return undefined;

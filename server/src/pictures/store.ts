@@ -50,24 +50,12 @@ export async function keepPicture(
   { webp, seen, id = pictureIdOf(webp) }: { webp: Uint8Array; seen?: Appearance; id?: string },
 ): Promise<string> {
   const described = seen && describedAs(seen);
+  // The row comes first, since it is how the sweep finds the file.
+  await db
+    .insert(pictures)
+    .values({ userId, id, ...described })
+    .onConflictDoUpdate({ target: [pictures.userId, pictures.id], set: { unusedSince: null, ...described } });
   await files.put(pictureKey(userId, id), webp);
-  try {
-    await db
-      .insert(pictures)
-      .values({ userId, id, ...described })
-      .onConflictDoUpdate({
-        target: [pictures.userId, pictures.id],
-        set: { unusedSince: null, ...described },
-      });
-  } catch (error) {
-    // The account may have been deleted meanwhile; nothing would ever find this file again.
-    const [row] = await db
-      .select({ id: pictures.id })
-      .from(pictures)
-      .where(picturesAt(userId, [pictureUrl(id)]));
-    if (!row) await files.remove(pictureKey(userId, id));
-    throw error;
-  }
   return pictureUrl(id);
 }
 

@@ -4,6 +4,7 @@ import type { Platform } from '../platform';
 import { createWeb } from '../web';
 import { runScan, scanEndedJob, scanJob } from './analysis';
 import { scanTask } from './command';
+import { removeStrayPhoto, strayPhotoJob } from './photos';
 import { exportScans } from './reading';
 import { scanRoutes } from './routes';
 import { scanFiles } from './scan-files';
@@ -14,6 +15,7 @@ export function scansFeature(platform: Platform, { notify }: { notify: Notify })
     routes: (api) => scanRoutes(api, platform, web),
     jobs: [
       scanJob.handle((key, _stopping, isLastTry) => runScan(platform, key, isLastTry)),
+      strayPhotoJob.handle((photo) => removeStrayPhoto(platform, photo)),
       scanEndedJob.handle(
         async ({ userId, ...scan }) => void (await notify(userId, { category: 'scanReady', ...scan })),
       ),

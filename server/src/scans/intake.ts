@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { SCAN_TIMEOUT_MS, type ScanSource } from '@outfit/contract';
 import { and, count, eq, not, sql } from 'drizzle-orm';
+import { fromNow, MINUTE } from '../accounts/time';
 import type { Db } from '../db';
 import { ApiError } from '../http/api-error';
 import type { Platform } from '../platform';
 import type { PreparedPhoto } from '../vision';
 import { scanJob } from './analysis';
-import { hashOf, photoKey, readPhoto, scanFolder } from './photos';
+import { hashOf, photoKey, readPhoto, scanFolder, strayPhotoJob } from './photos';
 import {
   findScan,
   isItemOf,
@@ -73,18 +74,21 @@ export async function startScan(
   }
 
   const { jpeg, width, height } = await getPhoto();
-  const row = { ...key, source, width, height, imageHash: hashOf(jpeg), status: 'analysing' as const };
-  await files.put(photoKey(row), jpeg);
-  try {
-    await db.transaction(async (tx) => {
-      const added = await tx.insert(scans).values(row).onConflictDoNothing().returning({ id: scans.id });
-      if (added.length > 0) await jobs.enqueue(scanJob, key, { tx, priority });
-    });
-  } catch (error) {
-    // Such as an account deleted during the upload. A commit may also have succeeded unheard, so look first.
-    if (!(await findScan(db, key))) await files.removeAll(scanFolder(key));
-    throw error;
-  }
+  const row = { ...key, source, width, height, imageHash: hashOf(jpeg), createdAt: new Date() };
+  const file = photoKey(row);
+  // The photo's removal is booked first and called off with its row, so that no failure or kill can strand it.
+  const removal = await jobs.enqueue(strayPhotoJob, { ...key, file }, { startAfter: fromNow(15 * MINUTE) });
+  await files.put(file, jpeg);
+  await db.transaction(async (tx) => {
+    const added = await tx
+      .insert(scans)
+      .values({ ...row, status: 'analysing' })
+      .onConflictDoNothing()
+      .returning({ id: scans.id });
+    if (added.length === 0) return;
+    await jobs.cancel(strayPhotoJob, removal, tx);
+    await jobs.enqueue(scanJob, key, { tx, priority });
+  });
   return { id };
 }
 

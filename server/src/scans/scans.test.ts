@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
 import {
   addScanItem,
   createScan,
@@ -22,6 +23,7 @@ import { startTestServer, type TestServer, type TestUser } from '../../test/supp
 import { blankPhoto, endOfScan, scanPhoto, uploadPhoto } from '../../test/support/samples';
 import { userKey } from '../files';
 import { MOST_SCANS_AT_ONCE } from './intake';
+import { strayPhotoJob } from './photos';
 import { isScan } from './rows';
 import { scans } from './tables';
 
@@ -109,6 +111,23 @@ describe('failures', () => {
     expect(await endOfScan(user, id)).toMatchObject({ status: 'failed', errorCode: 'scan_timeout' });
     await uploadPhoto(user, photo, id);
     expect(await endOfScan(user, id)).toMatchObject({ status: 'no_items', errorCode: null });
+  });
+
+  test('a photo that never got its row is removed, and that of the repeated upload stays', async () => {
+    const { db, files } = server.platform;
+    const [owner, id] = [await server.signIn(), randomUUID()];
+    const { put } = files;
+    vi.spyOn(files, 'put').mockImplementationOnce((...args) =>
+      put(...args).then(() => Promise.reject(new Error('killed'))),
+    );
+    await expect(uploadPhoto(owner, photo, id)).rejects.toMatchObject({ status: 500 });
+    await uploadPhoto(owner, photo, id);
+    const countFiles = async () => (await Readable.from(files.list(userKey(owner.userId))).toArray()).length;
+    expect(await countFiles()).toBe(2);
+
+    await db.execute(sql`update pgboss.job set start_after = now() where name = ${strayPhotoJob.name}`);
+    await expect.poll(countFiles).toBe(1);
+    expect((await owner.send(getScanPhoto, { params: { id } })).status).toBe(200);
   });
 
   test('a scan whose worker dies is tried again', async () => {

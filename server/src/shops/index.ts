@@ -18,7 +18,7 @@ import { addShopTask, listShopsTask, refreshShopsTask, removeShopTask } from './
 const ShopSettings = z.object({ SHOP_REFRESH_HOURS: z.coerce.number().positive().default(12) });
 
 export const refreshDueShops = defineJob('shops-refresh', {
-  cron: '*/10 * * * *',
+  everyMinutes: 10,
   retries: 0,
   timeoutSeconds: 23 * 3600,
 });

@@ -19,7 +19,7 @@ import { withOfferCopies } from './saved-offers';
 
 export { readRecords, readRecordsById };
 
-const sweepUnusedPictures = defineJob('sweep-unused-pictures', { cron: '40 3 * * *' });
+const sweepUnusedPictures = defineJob('sweep-unused-pictures', { everyMinutes: 24 * 60 });
 
 /** Each offer and its picture become the user's own copy, so the versions returned may differ from those given. */
 export async function saveRecords<Kind extends RecordKind>(

@@ -1,8 +1,10 @@
+import { hash } from 'node:crypto';
 import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
 import { PHOTO_LIMITS } from '@outfit/contract';
 import { workerPath } from '../paths';
 import { decodePhoto, preparePhoto } from './photo/decode';
+import type { Pixels } from './photo/pixels';
 import { Pool } from './pool';
 import { Thread } from './thread';
 import type { Vision } from './types';
@@ -26,6 +28,11 @@ const MOST_WORKERS = 2;
 const SCAN_SIDE = 1280;
 const PRODUCT_SIDE = 512;
 
+const forDetector = async (jpeg: Uint8Array): Promise<[photo: Pixels, photoId: string]> => [
+  await decodePhoto(jpeg, SCAN_SIDE),
+  hash('sha256', jpeg),
+];
+
 /** Returns at once. The models load on first use, or when `ready` is called. */
 export function openVision({
   modelsDir,
@@ -46,20 +53,18 @@ export function openVision({
     },
     preparePhoto: (bytes) => pool.urgently(() => preparePhoto(bytes)),
     scanPhoto: (jpeg, onBoxes) =>
-      pool.urgently(async () =>
-        pool.run({ task: 'scan', args: [await decodePhoto(jpeg, SCAN_SIDE)] }, onBoxes),
-      ),
+      pool.urgently(async () => pool.run({ task: 'scan', args: await forDetector(jpeg) }, onBoxes)),
     readRegion: (jpeg, box, told) =>
       pool.urgently(async () =>
-        pool.run({ task: 'readRegion', args: [await decodePhoto(jpeg, SCAN_SIDE), box, told] }),
+        pool.run({ task: 'readRegion', args: [...(await forDetector(jpeg)), box, told] }),
       ),
     readProduct: async (bytes, told) =>
       pool.runWhenQuiet({ task: 'readProduct', args: [await decodePhoto(bytes, PRODUCT_SIDE), told] }),
-    cutOut: (jpeg, { box, mask }) =>
+    cutOut: (jpeg, items) =>
       pool.urgently(async () =>
         pool.run({
           task: 'cutOut',
-          args: [await decodePhoto(jpeg, PHOTO_LIMITS.longestSide), { box, mask }],
+          args: [await decodePhoto(jpeg, PHOTO_LIMITS.longestSide), items],
         }),
       ),
     findSkin: (photo) => pool.urgently(() => pool.run({ task: 'findSkin', args: [photo] })),

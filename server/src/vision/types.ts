@@ -46,8 +46,8 @@ export interface Vision {
   readRegion(jpeg: Uint8Array, box: Box, told: Told): Promise<SeenItem>;
   /** Describes a shop's picture in any accepted format, given what its feed says it is. */
   readProduct(bytes: Uint8Array, told: Told): Promise<ProductReading>;
-  /** The item alone on transparency, as WebP. */
-  cutOut(jpeg: Uint8Array, item: Pick<FoundItem, 'box' | 'mask'>): Promise<Uint8Array>;
+  /** Each item alone on transparency, as WebP. */
+  cutOut(jpeg: Uint8Array, items: Pick<FoundItem, 'box' | 'mask'>[]): Promise<Uint8Array[]>;
   /** Where bare skin is, over the whole photo. */
   findSkin(photo: Pixels): Promise<Mask>;
   /** A phrase in the space of `Appearance.embedding`. */

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { afterAll, describe, expect, it } from 'vitest';
+import { dot } from './describe/vectors';
 import { overlap } from './detect/boxes';
 import { openVision, type FoundItem } from './index';
 
@@ -73,9 +74,20 @@ describe.skipIf(!data)('with real photos', () => {
       appearance: { type: 'jumpsuit' },
     });
 
-    const { channels } = await sharp(await vision.cutOut(man(), drawn)).stats();
+    const [cutOut] = await vision.cutOut(man(), [drawn]);
+    const { channels } = await sharp(cutOut).stats();
     expect(channels[3]!.mean / 255).toBeGreaterThan(0.3);
     expect(channels[3]!.mean / 255).toBeLessThan(0.9);
+  });
+
+  it('reads a box alike, whether or not its photo has just been scanned', async () => {
+    const { box } = bottoms(await scan(man()))[0]!;
+    const jpeg = await sharp(man()).jpeg({ quality: 97 }).toBuffer();
+    const unscanned = await vision.readRegion(jpeg, box, {});
+    await vision.scanPhoto(jpeg, () => {});
+    const scanned = await vision.readRegion(jpeg, box, {});
+    expect(scanned).toMatchObject({ category: unscanned.category, person: unscanned.person });
+    expect(dot(scanned.appearance.embedding, unscanned.appearance.embedding)).toBeGreaterThan(0.98);
   });
 
   it('keeps all of a box drawn where there is no clothing', async () => {

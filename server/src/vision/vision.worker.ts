@@ -1,5 +1,6 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { CATEGORY_OF_TYPE, type Box } from '@outfit/contract';
+import pMap from 'p-map';
 import { loadDescriber } from './describe';
 import type { ProductReading } from './describe/types';
 import { findItems, type Detector } from './detect';
@@ -9,6 +10,7 @@ import { findSkin } from './detect/skin';
 import { modelStore } from './models/store';
 import { cutOut } from './photo/cut-out';
 import type { Pixels } from './photo/pixels';
+import { RecentPhotos } from './recent-photos';
 import type { Reply, Request } from './thread';
 import type { FoundItem, Mask, SeenItem, Told } from './types';
 
@@ -24,25 +26,32 @@ const store = modelStore({ dir: modelsDir, report: (line) => reply({ kind: 'prog
 const networks = await loadNetworks(store, threads);
 const describer = await loadDescriber(store, threads);
 const detector: Detector = { ...networks, classify: (photo, box) => describer.classify(photo, box) };
+const recentPhotos = new RecentPhotos(detector);
 
 const tasks = {
   async ready(): Promise<void> {},
 
-  async scan(photo: Pixels): Promise<SeenItem[]> {
-    const items = await findItems(detector, photo);
+  async scan(photo: Pixels, photoId: string): Promise<SeenItem[]> {
+    const items = await findItems(recentPhotos.forScan(photoId), photo);
     reply({ kind: 'boxes', items });
     const appearances = await describer.describeItems(photo, items);
     return items.map((item, index) => ({ ...item, appearance: appearances[index]! }));
   },
 
-  async readRegion(photo: Pixels, box: Box, { category, type }: Told): Promise<SeenItem> {
-    const item = await readDrawnBox(detector, photo, box, type ? CATEGORY_OF_TYPE[type] : category);
+  async readRegion(photo: Pixels, photoId: string, box: Box, { category, type }: Told): Promise<SeenItem> {
+    const item = await readDrawnBox(
+      recentPhotos.forBox(photoId, box),
+      photo,
+      box,
+      type ? CATEGORY_OF_TYPE[type] : category,
+    );
     const [appearance] = await describer.describeItems(photo, [{ ...item, type }]);
     return { ...item, appearance: appearance! };
   },
 
   readProduct: (picture: Pixels, told: Told): Promise<ProductReading> => describer.readProduct(picture, told),
-  cutOut: (photo: Pixels, item: Pick<FoundItem, 'box' | 'mask'>): Promise<Uint8Array> => cutOut(photo, item),
+  cutOut: (photo: Pixels, items: Pick<FoundItem, 'box' | 'mask'>[]): Promise<Uint8Array[]> =>
+    pMap(items, (item) => cutOut(photo, item), { concurrency: threads }),
   findSkin: (photo: Pixels): Promise<Mask> => findSkin(networks, photo),
   embedText: (text: string): Promise<Float32Array> => describer.embedText(text),
 };
