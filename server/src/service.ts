@@ -1,3 +1,4 @@
+import { EVERYBODY } from './db/signals';
 import type { Feature } from './feature';
 import { composeFeatures } from './features';
 import { openPlatform, type Platform } from './platform';
@@ -43,7 +44,7 @@ export async function openService(env: Environment, print: (line: string) => voi
       const handler = features.flatMap((feature) => feature.tasks ?? []).find((task) => task.name === name);
       if (!handler) throw new Error(`The running server does not know "${name}". Restart it and try again.`);
       if (handler.scans) await (preparing ??= prepare());
-      await handler.run(input, terminal);
+      await handler.run(input, terminal).finally(() => platform.signals.deliver(EVERYBODY));
     },
     async close() {
       await platform.jobs.close();

@@ -6,6 +6,9 @@ import type { Db } from './index';
 /** Send it when something of a user's changes outside a request of theirs. */
 export const userTopic = (userId: string): string => `user:${userId}`;
 
+/** Stands for every user's topic at once. */
+export const EVERYBODY = 'everybody';
+
 const ANY = Symbol('any');
 
 /** Wakes whoever waits on a topic, in any process. A signal can be lost, so waiters also look on a timer. */
@@ -23,9 +26,10 @@ export class Signals {
     this.emitter.emit(topic);
   }
 
-  onUserChanged(listener: (userId: string) => void): void {
+  onChange(ofUser: (userId: string) => void, ofEverybody: () => void): void {
     const prefix = userTopic('');
-    this.emitter.on(ANY, (topic: string) => topic.startsWith(prefix) && listener(topic.slice(prefix.length)));
+    this.emitter.on(ANY, (topic: string) => topic.startsWith(prefix) && ofUser(topic.slice(prefix.length)));
+    this.emitter.on(EVERYBODY, ofEverybody);
   }
 
   /** Asks `look` now, after each signal and every `everyMs`, until it answers or `stop` aborts. */

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { RecentAnswers } from './recent-answers';
 
 const read = async (recent: RecentAnswers, userId: string, stored: string | Promise<string>) =>
@@ -44,4 +44,21 @@ test("a token is checked again after its user's change, and after a sign-out", a
     change(recent);
     expect(await recent.ownerOf('token', async () => undefined)).toBeUndefined();
   }
+});
+
+test('an answer is renewed while the old one is still given, and lapses if nobody asks', async () => {
+  let now = performance.now();
+  const clock = vi.spyOn(performance, 'now').mockImplementation(() => ++now);
+  onTestFinished(() => clock.mockRestore());
+  const recent = busy();
+  await read(recent, 'ann', 'old');
+  await read(recent, 'bo', 'old');
+  now += 7000;
+  expect(await read(recent, 'ann', 'new')).toBe('old');
+  await new Promise(setImmediate);
+  expect(await read(recent, 'ann', 'newer')).toBe('new');
+
+  for (let i = 0; i < 200; i++) await read(recent, 'crowd', '');
+  now += 4000;
+  expect(await read(recent, 'bo', 'new')).toBe('new');
 });

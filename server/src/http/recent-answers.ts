@@ -2,11 +2,21 @@ import { LRUCache } from 'lru-cache';
 
 const BUSY_READS_PER_SECOND = 50;
 const LONGEST_KEPT_MS = 10_000;
+const EARLIEST_RENEWAL_MS = 3000;
 
 interface Entry<Value> {
-  /** When the work on it began, on the clock of `RecentAnswers`. */
+  /** When the work on it began, by `performance.now()`. */
   since: number;
+  renewAt: number;
   value: Promise<Value>;
+}
+
+type Shelf<Value> = LRUCache<string, Entry<Value>>;
+
+function begin<Value>(work: () => Promise<Value>): Entry<Value> {
+  const since = performance.now();
+  // Spread out, so that answers kept together are not all renewed together.
+  return { since, renewAt: since + EARLIEST_RENEWAL_MS * (1 + Math.random()), value: work() };
 }
 
 /**
@@ -14,10 +24,9 @@ interface Entry<Value> {
  * show at once; anything else, such as a price, within ten seconds. A quiet server keeps nothing.
  */
 export class RecentAnswers {
-  private readonly owners = new LRUCache<string, Entry<string | undefined>>({ max: 10_000 });
-  private readonly bodies = new LRUCache<string, Entry<Buffer>>({ max: 10_000, maxSize: 32 * 2 ** 20 });
-  private readonly changedAt = new LRUCache<string, number>({ ttl: LONGEST_KEPT_MS, ttlAutopurge: true });
-  private clock = 0;
+  private readonly owners: Shelf<string | undefined> = new LRUCache({ maxSize: 2 ** 20 });
+  private readonly bodies: Shelf<Buffer> = new LRUCache({ max: 10_000, maxSize: 32 * 2 ** 20 });
+  private readonly changedAt = new LRUCache<string, number>({ ttl: 2 * LONGEST_KEPT_MS, ttlAutopurge: true });
   private reads = { since: 0, count: 0 };
   private busyUntil = 0;
 
@@ -25,7 +34,7 @@ export class RecentAnswers {
   constructor(private readonly enabled: boolean) {}
 
   forget(userId: string): void {
-    if (this.enabled) this.changedAt.set(userId, ++this.clock);
+    if (this.enabled) this.changedAt.set(userId, performance.now());
   }
 
   forgetAll(): void {
@@ -37,39 +46,48 @@ export class RecentAnswers {
     if (!this.isBusy()) return look();
     const known = this.owners.get(token);
     const userId = await known?.value.catch(() => undefined);
-    if (known && userId && this.isCurrent(known, userId)) return userId;
     // Another request that found it stale may already be looking again.
     const newer = this.owners.get(token);
     if (newer && newer !== known) return newer.value;
-    const entry = { since: ++this.clock, value: look() };
-    this.owners.set(token, entry, { ttl: keptFor() });
-    return entry.value;
+    return this.answer(this.owners, token, userId, look);
   }
 
   async bodyOf(userId: string, url: string, answer: () => Promise<Buffer>): Promise<Buffer> {
     this.countRead();
-    if (!this.isBusy()) return answer();
-    const key = userId + url;
-    const known = this.bodies.get(key);
-    if (known && this.isCurrent(known, userId)) return known.value;
+    return this.isBusy() ? this.answer(this.bodies, userId + url, userId, answer) : answer();
+  }
 
-    const entry = { since: ++this.clock, value: answer() };
-    const remainingTtl = (): number =>
-      this.bodies.peek(key) === entry ? this.bodies.getRemainingTTL(key) : 0;
-    this.bodies.set(key, entry, { ttl: keptFor(), size: key.length });
-    try {
-      const body = await entry.value;
-      const ttl = Math.floor(remainingTtl());
-      if (ttl > 0) this.bodies.set(key, { ...entry }, { ttl, size: key.length + body.length });
-      return body;
-    } catch (error) {
-      this.bodies.delete(key);
-      throw error;
+  /** An answer that is still asked for is renewed before it lapses, so that nobody waits for it. */
+  private answer<Value extends { length: number } | undefined>(
+    shelf: Shelf<Value>,
+    key: string,
+    userId: string | undefined,
+    work: () => Promise<Value>,
+  ): Promise<Value> {
+    const replaceWhenDone = (former: Entry<Value>, next: Entry<Value>): void =>
+      void next.value.then(
+        (value) =>
+          shelf.peek(key) === former &&
+          shelf.set(key, { ...next }, { size: key.length + (value?.length ?? 0) }),
+        () => shelf.peek(key) === former && shelf.delete(key),
+      );
+
+    const known = shelf.get(key);
+    if (known && userId !== undefined && this.isCurrent(known, userId)) {
+      if (performance.now() > known.renewAt) {
+        known.renewAt = Infinity;
+        replaceWhenDone(known, begin(work));
+      }
+      return known.value;
     }
+    const entry = begin(work);
+    shelf.set(key, entry, { size: key.length });
+    replaceWhenDone(entry, entry);
+    return entry.value;
   }
 
   private isCurrent({ since }: Entry<unknown>, userId: string): boolean {
-    return since > (this.changedAt.get(userId) ?? 0);
+    return since > Math.max(this.changedAt.get(userId) ?? 0, performance.now() - LONGEST_KEPT_MS);
   }
 
   private isBusy(): boolean {
@@ -82,6 +100,3 @@ export class RecentAnswers {
     if (++this.reads.count > BUSY_READS_PER_SECOND) this.busyUntil = now + LONGEST_KEPT_MS;
   }
 }
-
-/** Spread out, so that answers kept together are not all asked for again together. */
-const keptFor = (): number => Math.floor(LONGEST_KEPT_MS * (0.5 + Math.random() / 2));

@@ -81,7 +81,10 @@ export async function createHttpServer({ platform, features, isReady }: Service)
 
   const accounts = features.find((feature) => feature.authenticate);
   const recent = new RecentAnswers(platform.database.embedded);
-  platform.signals.onUserChanged((userId) => recent.forget(userId));
+  platform.signals.onChange(
+    (userId) => recent.forget(userId),
+    () => recent.forgetAll(),
+  );
   const api = createApi(fastify, async (token) => accounts?.authenticate?.(token), recent);
   serveHealth(api, platform, isReady);
   for (const feature of features) feature.routes?.(api);

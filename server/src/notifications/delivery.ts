@@ -1,6 +1,7 @@
 import { type Language, type News, wordNews } from '@outfit/contract';
 import pMap from 'p-map';
 import { fromNow } from '../accounts/time';
+import { userTopic } from '../db/signals';
 import { translatorFor } from '../i18n';
 import { defineJob } from '../jobs';
 import type { Platform } from '../platform';
@@ -20,7 +21,7 @@ const USERS_AT_ONCE = 32;
  * at a busy service's second try too, it waits in the app.
  */
 export async function deliver(
-  { db, jobs, log }: Platform,
+  { db, jobs, log, signals }: Platform,
   senders: PushSenders,
   messages: Message[],
   { lastTry }: { lastTry: boolean },
@@ -57,9 +58,8 @@ export async function deliver(
   }
 
   const deliveries = await pMap(messages, send, { concurrency: USERS_AT_ONCE });
-  await leaveNotices(
-    db,
-    messages.filter((_, index) => deliveries[index] === 'notice'),
-  );
+  const left = messages.filter((_, index) => deliveries[index] === 'notice');
+  await leaveNotices(db, left);
+  for (const { userId } of left) signals.deliver(userTopic(userId));
   return deliveries;
 }
