@@ -2,6 +2,12 @@ import type pg from 'pg';
 
 export const SIGNAL_CHANNEL = 'outfit_signals';
 
+/**
+ * Set once for each connection, so that a vector search is a single query. Without an iterative scan,
+ * the index stops after its first few results however many a filter removes.
+ */
+export const SESSION_SETTINGS = 'set hnsw.ef_search = 100; set hnsw.iterative_scan = relaxed_order';
+
 export interface ConnectionEvents {
   onSignal(topic: string): void;
   onError(error: unknown): void;

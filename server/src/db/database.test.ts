@@ -35,6 +35,13 @@ test('commits are flushed to disk', async () => {
   expect(rows).toEqual([{ fsync: 'on', commit: 'on' }]);
 });
 
+test('a filtered vector search goes on until it has enough', async () => {
+  const { rows } = await platform.db.execute(
+    sql`select '[1]'::halfvec, current_setting('hnsw.ef_search') as width, current_setting('hnsw.iterative_scan') as scan`,
+  );
+  expect(rows).toMatchObject([{ width: '100', scan: 'relaxed_order' }]);
+});
+
 test('queries that fail leave their neighbours and later queries right', async () => {
   const outcomes = await Promise.allSettled(
     Array.from({ length: 30 }, (_, i) => platform.db.execute(sql`select 6 / ${i % 3}::int as share`)),

@@ -5,6 +5,7 @@ import { workerPath } from '../paths';
 import {
   type Connection,
   type ConnectionEvents,
+  SESSION_SETTINGS,
   SIGNAL_CHANNEL,
   surviveBrokenConnections,
 } from './connection';
@@ -51,7 +52,7 @@ export function connectEmbedded(folder: string, events: ConnectionEvents): Conne
     stream: () => new ThreadSocket(dial),
     onConnect: async (client) => {
       client.on('notification', ({ payload = '' }) => events.onSignal(payload));
-      await client.query(`listen ${SIGNAL_CHANNEL}`);
+      await client.query(`${SESSION_SETTINGS}; listen ${SIGNAL_CHANNEL}`);
     },
   });
   surviveBrokenConnections(pool, events);

@@ -2,6 +2,7 @@ import pg from 'pg';
 import {
   type Connection,
   type ConnectionEvents,
+  SESSION_SETTINGS,
   SIGNAL_CHANNEL,
   surviveBrokenConnections,
 } from './connection';
@@ -9,7 +10,12 @@ import {
 const RECONNECT_MS = 1000;
 
 export async function connectPostgres(url: string, events: ConnectionEvents): Promise<Connection> {
-  const pool = new pg.Pool({ connectionString: url, max: 16, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+    onConnect: (client) => client.query(SESSION_SETTINGS),
+  });
   surviveBrokenConnections(pool, events);
 
   let closed = false;

@@ -6,7 +6,7 @@ const read = async (recent: RecentAnswers, userId: string, stored: string | Prom
 
 function busy(enabled = true) {
   const recent = new RecentAnswers(enabled);
-  for (let i = 0; i < 200; i++) void read(recent, 'crowd', '');
+  for (let i = 0; i < 200; i++) void recent.ownerOf('crowd', () => new Promise(() => {}));
   return recent;
 }
 
@@ -58,7 +58,7 @@ test('an answer is renewed while the old one is still given, and lapses if nobod
   await new Promise(setImmediate);
   expect(await read(recent, 'ann', 'newer')).toBe('new');
 
-  for (let i = 0; i < 200; i++) await read(recent, 'crowd', '');
+  for (let i = 0; i < 200; i++) await recent.ownerOf('bo', async () => 'bo');
   now += 4000;
   expect(await read(recent, 'bo', 'new')).toBe('new');
 });

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
-const BUSY_READS_PER_SECOND = 50;
+const BUSY_REQUESTS_PER_SECOND = 50;
 const LONGEST_KEPT_MS = 10_000;
 const EARLIEST_RENEWAL_MS = 3000;
 
@@ -27,7 +27,7 @@ export class RecentAnswers {
   private readonly owners: Shelf<string | undefined> = new LRUCache({ maxSize: 2 ** 20 });
   private readonly bodies: Shelf<Buffer> = new LRUCache({ max: 10_000, maxSize: 32 * 2 ** 20 });
   private readonly changedAt = new LRUCache<string, number>({ ttl: 2 * LONGEST_KEPT_MS, ttlAutopurge: true });
-  private reads = { since: 0, count: 0 };
+  private requests = { since: 0, count: 0 };
   private busyUntil = 0;
 
   /** Only a process that sees every write may keep answers. */
@@ -43,6 +43,8 @@ export class RecentAnswers {
   }
 
   async ownerOf(token: string, look: () => Promise<string | undefined>): Promise<string | undefined> {
+    // Counted on arrival: an overloaded server finishes too few requests to seem busy.
+    this.countRequest();
     if (!this.isBusy()) return look();
     const known = this.owners.get(token);
     const userId = await known?.value.catch(() => undefined);
@@ -53,7 +55,6 @@ export class RecentAnswers {
   }
 
   async bodyOf(userId: string, url: string, answer: () => Promise<Buffer>): Promise<Buffer> {
-    this.countRead();
     return this.isBusy() ? this.answer(this.bodies, userId + url, userId, answer) : answer();
   }
 
@@ -94,9 +95,9 @@ export class RecentAnswers {
     return this.enabled && performance.now() < this.busyUntil;
   }
 
-  private countRead(): void {
+  private countRequest(): void {
     const now = performance.now();
-    if (now - this.reads.since > 1000) this.reads = { since: now, count: 0 };
-    if (++this.reads.count > BUSY_READS_PER_SECOND) this.busyUntil = now + LONGEST_KEPT_MS;
+    if (now - this.requests.since > 1000) this.requests = { since: now, count: 0 };
+    if (++this.requests.count > BUSY_REQUESTS_PER_SECOND) this.busyUntil = now + LONGEST_KEPT_MS;
   }
 }

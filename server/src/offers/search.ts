@@ -27,8 +27,6 @@ export interface FoundProduct extends Pick<Product, 'category' | 'type' | 'depar
   appearance: Appearance;
 }
 
-const LEAST_SEARCH_WIDTH = 100;
-
 function conditionsOf({
   category,
   types,
@@ -64,8 +62,8 @@ export async function nearestProducts(
     products.embedding,
     Array.from(embedding, (value) => Number(value.toPrecision(4))),
   );
-  const nearestBy = (from: Db, order: SQL): Promise<Neighbour[]> =>
-    from
+  const nearestBy = (order: SQL): Promise<Neighbour[]> =>
+    db
       .select({
         id,
         shopId,
@@ -79,15 +77,9 @@ export async function nearestProducts(
       .orderBy(order)
       .limit(limit);
 
-  const found = await db.transaction(async (tx) => {
-    // Without an iterative scan, the index stops after its first few results however many the filter removes.
-    await tx.execute(sql`select
-      set_config('hnsw.ef_search', ${String(Math.max(limit, LEAST_SEARCH_WIDTH))}, true),
-      set_config('hnsw.iterative_scan', 'relaxed_order', true)`);
-    return nearestBy(tx, distance);
-  });
+  const found = await nearestBy(distance);
   // Few products pass the filter, then, and the index may have missed some. Adding 0 keeps it out of the plan.
-  if (found.length < limit) return nearestBy(db, sql`(${distance}) + 0`);
+  if (found.length < limit) return nearestBy(sql`(${distance}) + 0`);
   return found.sort((a, b) => b.cosine - a.cosine);
 }
 

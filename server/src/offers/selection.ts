@@ -1,5 +1,5 @@
 import { arrangeOffers, hasLowestPrice, isShowable, type Department, type Offer } from '@outfit/contract';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../db';
 import { offerColumns, offerFields } from '../shops/offer-fields';
 import { products, shops } from '../shops/tables';
@@ -25,7 +25,7 @@ export async function liveOffers(db: Db, lists: Match[][], department?: Departme
     .select({ ...offerColumns, department: products.department })
     .from(products)
     .innerJoin(shops, eq(shops.id, products.shopId))
-    .where(and(inArray(products.id, ids), products.inStock));
+    .where(and(sql`${products.id} = any(${sql.param(ids)}::uuid[])`, products.inStock));
   const live = new Map(
     rows
       .filter((row) => !department || [department, 'unisex'].includes(row.department))
