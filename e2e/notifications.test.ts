@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getNotificationPrefs, listNotices, SYNC_ROUTES } from '@outfit/contract';
 import type { Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
-import { announceTask } from '../server/src/trends/announce';
+import { announceTask } from '../server/src/trends/command';
 import { stockShop } from '../server/test/outside/stocked-shop';
 import { blankPhoto, scanPhoto } from '../server/test/support/samples';
 import { openTab, press, startTestApp, type TestApp } from './support';
