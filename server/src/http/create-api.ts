@@ -5,6 +5,7 @@ import type { Api, Call, Picture } from './api';
 import { ApiError } from './api-error';
 import { bearerOf } from './bearer';
 import { JSON_LIMITS } from './json-body';
+import { Pacer } from './pacer';
 import type { RecentAnswers } from './recent-answers';
 import { type Turn, Turns } from './turns';
 import { readUpload, UPLOAD_LIMITS } from './upload';
@@ -26,6 +27,7 @@ const WRITES_PER_MINUTE = 6000;
 
 export function createApi(fastify: FastifyInstance, authenticate: Authenticate, recent: RecentAnswers): Api {
   const turns = new Turns();
+  const pacer = new Pacer();
   const waits = new Set<() => void>();
   fastify.decorateRequest('userId', '').decorateRequest('turn');
   fastify.addHook('preClose', async () => waits.forEach((stop) => stop()));
@@ -41,6 +43,7 @@ export function createApi(fastify: FastifyInstance, authenticate: Authenticate, 
     const bytes = Math.min(mostBytes, Number(request.headers['content-length'] ?? mostBytes));
     request.turn = await turns.take(request.userId || request.ip, bytes);
     finished(reply.raw, () => request.turn?.end());
+    await pacer.next();
   }
 
   function startWait(reply: FastifyReply, ms: number): AbortSignal {
