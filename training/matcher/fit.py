@@ -126,7 +126,7 @@ def fit_projections(features: Features) -> tuple[Layer, Layer]:
 def main(work: str, output: str) -> None:
     features = read_features(Path(work))
     prompts = features.prompts
-    layers = {name: zero_shot(prompts[name]) for name in ("patterns", "clothing", "notClothing")}
+    layers = {name: zero_shot(prompts[name]) for name in ("patterns", "seasons", "clothing", "notClothing")}
     layers["colors"] = zero_shot(prompts["colors"], COLOR_UNITS_PER_LOGIT * LOGIT_SCALE)
     layers["types"] = fit_types(features)
     layers["patchCategories"] = fit_patch_categories(features)

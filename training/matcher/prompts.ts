@@ -123,6 +123,12 @@ const SETTINGS = [
   'a * lying on the floor',
 ];
 
+/** Summer, then winter. */
+const SEASONS = [
+  ['summer', 'beach', 'linen'],
+  ['winter', 'wool'],
+];
+
 const spoken = (key: string): string => key.replaceAll('_', ' ');
 const photosOf = (things: string[]): string[][] => things.map((thing) => [`a photo of ${thing}.`]);
 
@@ -142,6 +148,9 @@ export const PROMPTS: Record<string, string[][]> = {
   ),
   colors: COLORS.map((color) =>
     ['top', 'skirt', 'jacket', 'bag'].map((garment) => `a ${spoken(color)} ${garment}`),
+  ),
+  seasons: SEASONS.map((words) =>
+    words.flatMap((word) => ['top', 'skirt', 'shoes', 'bag'].map((garment) => `${word} ${garment}`)),
   ),
   settings: SETTINGS.map((setting) =>
     ['top', 'pair of trousers', 'jacket', 'pair of shoes'].map((garment) => setting.replace('*', garment)),

@@ -1,4 +1,4 @@
-export { settleLayers } from './layers';
+export { settleCategories } from './categories';
 export { matchItem, type Match } from './matching';
 export { refineItem } from './refine';
 export { searchProducts, type FoundProduct } from './search';

@@ -1,12 +1,12 @@
-import type { Offer, Refinement } from '@outfit/contract';
+import type { Color, Offer, Refinement } from '@outfit/contract';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { openTestPlatform } from '../../test/support';
 import { productRow, type ProductRow } from '../../test/support/products';
 import { products, shops } from '../shops/tables';
 import { labOfColor } from '../vision/describe/color';
-import { EMBEDDING_SIZE } from '../vision/describe/types';
-import { matchItem, offersFor, refineItem, searchProducts, settleLayers } from '.';
+import { type Appearance, EMBEDDING_SIZE, type Shade } from '../vision/describe/types';
+import { matchItem, offersFor, refineItem, searchProducts, settleCategories } from '.';
 import type { Item } from './matching';
 import type { Preferences } from './selection';
 
@@ -14,8 +14,19 @@ const platform = await openTestPlatform();
 const { db } = platform;
 afterAll(() => platform.close());
 
-const skirt = { type: 'skirt', color: 'navy', lab: labOfColor('navy'), pattern: 'plain' } as const;
-const green = { ...skirt, color: 'green', lab: labOfColor('green') } as const;
+function skirtIn(color: Color, ...others: Color[]): Omit<Appearance, 'embedding'> {
+  const shades = [color, ...others].map((name): Shade => [...labOfColor(name), 100 / (1 + others.length)]);
+  return {
+    type: 'skirt',
+    color,
+    lab: labOfColor(color),
+    pattern: 'plain',
+    palettes: { item: shades, crop: shades },
+  };
+}
+const [skirt, green] = [skirtIn('navy'), skirtIn('green')];
+/** The same shade, but photographed elsewhere. */
+const elsewhere = { ...skirt, palettes: { item: skirt.palettes!.item, crop: green.palettes!.crop } };
 const item: Item = {
   category: 'bottom',
   appearance: { ...skirt, embedding: new Float32Array(EMBEDDING_SIZE).fill(1, 0, 1) },
@@ -40,12 +51,13 @@ async function stock(productId: string, cosine: number, fields: Partial<ProductR
   embedding[1 + (axis++ % (EMBEDDING_SIZE - 1))] = Math.sqrt(1 - cosine ** 2);
   await db
     .insert(products)
-    .values(productRow({ shopId: shopIds.north, productId, embedding, appearance: skirt, ...fields }));
+    .values(productRow({ shopId: shopIds.north, productId, embedding, appearance: elsewhere, ...fields }));
 }
 
 const shown = async (preferences: Preferences = {}) =>
   (await offersFor(db, [await matchItem(db, item, preferences)], preferences))[0]!;
 const names = (offers: Offer[]) => offers.map((offer) => offer.productId);
+const closest = async () => (await shown()).sort((a, b) => b.similarity - a.similarity)[0]!.productId;
 const exact = async () => names((await shown()).filter((offer) => offer.matchType === 'exact'));
 const refined = (refinement: Refinement) =>
   refineItem({ db, embedText: platform.vision.embedText }, item, refinement, { language: 'en' });
@@ -65,9 +77,21 @@ describe('offers', () => {
 
   it('rank the right type and colour above a closer outline', async () => {
     await stock('right', 0.4);
-    await stock('shorts', 0.5, { appearance: { ...skirt, type: 'shorts' } });
+    await stock('shorts', 0.5, { appearance: { ...elsewhere, type: 'shorts' } });
     await stock('green', 0.5, { appearance: green });
-    expect((await shown()).sort((a, b) => b.similarity - a.similarity)[0]!.productId).toBe('right');
+    expect(await closest()).toBe('right');
+  });
+
+  it("trust a feed's type more than a guessed one", async () => {
+    await stock('guessed', 0.45, { appearance: { ...elsewhere, typeOdds: { skirt: 0.6, shorts: 0.4 } } });
+    await stock('named', 0.4);
+    expect(await closest()).toBe('named');
+  });
+
+  it('put a two-tone piece first even when this view shows only its lesser colour', async () => {
+    await stock('two-tone', 0.65, { appearance: skirtIn('white', 'navy') });
+    await stock('plain', 0.65);
+    expect(await closest()).toBe('two-tone');
   });
 
   it('are never padded, except by the sample shop, which is never exact', async () => {
@@ -110,16 +134,22 @@ describe('offers', () => {
 
 describe('an exact match', () => {
   it('spreads to the same GTIN at another shop, whatever its picture', async () => {
-    await stock('here', 0.95, { identityKeys: ['gtin:1'] });
+    await stock('here', 0.95, { identityKeys: ['gtin:1'], appearance: skirt });
     await stock('there', 0.1, { identityKeys: ['gtin:1'], shopId: shopIds.south, price: '40.00' });
     await stock('similar', 0.6, { price: '10.00' });
     expect(names(await shown())).toEqual(['there', 'here', 'similar']);
     expect(await exact()).toEqual(['there', 'here']);
   });
 
+  it('is claimed for a piece that is worn elsewhere, when it looks much the same', async () => {
+    await stock('worn', 0.7);
+    await stock('alike', 0.5);
+    expect(await exact()).toEqual(['worn']);
+  });
+
   it('is not claimed when another design is as close', async () => {
-    await stock('one', 0.9);
-    await stock('other', 0.89);
+    await stock('one', 0.9, { appearance: skirt });
+    await stock('other', 0.89, { appearance: skirt });
     expect(await exact()).toEqual([]);
   });
 
@@ -142,19 +172,27 @@ it('renames a top that is plainly a jacket on sale, unless it is worn under one'
   const top = { category: 'top', person: 0, appearance: { ...item.appearance, type: 'sweatshirt' } } as const;
   await stock('sweater', 0.5, { category: 'top' });
   await stock('jacket', 0.8, { category: 'outerwear', appearance: { ...skirt, type: 'jacket' } });
-  expect(await settleLayers(db, [top])).toMatchObject([
+  expect(await settleCategories(db, [top])).toMatchObject([
     { category: 'outerwear', appearance: { type: 'jacket' } },
   ]);
   expect(
-    await settleLayers<Item & { person: number }>(db, [top, { ...top, category: 'outerwear' }]),
+    await settleCategories<Item & { person: number }>(db, [top, { ...top, category: 'outerwear' }]),
   ).toMatchObject([{ category: 'top' }, {}]);
-  await stock('closer sweater', 0.8, { category: 'top' });
-  expect(await settleLayers(db, [top])).toEqual([top]);
+  await stock('closer sweater', 0.8, { category: 'top', appearance: skirt });
+  expect(await settleCategories(db, [top])).toEqual([top]);
+});
+
+it('renames a close-up of a dress on sale, but not a top that is worn with a bottom', async () => {
+  const top: Item & { person: number } = { ...item, category: 'top', person: 0 };
+  await stock('dress', 0.7, { category: 'dress', appearance: { ...skirt, type: 'dress' } });
+  expect(await settleCategories(db, [top])).toMatchObject([{ category: 'dress' }]);
+  const separates = [top, { ...item, person: 0 }];
+  expect(await settleCategories(db, separates)).toEqual(separates);
 });
 
 describe('refining', () => {
   beforeEach(async () => {
-    await stock('best', 0.95, { price: '80.00' });
+    await stock('best', 0.95, { price: '80.00', appearance: skirt });
     await stock('cheap', 0.6, { price: '29.50', shopId: shopIds.south });
     await stock('dear', 0.65, { price: '120.00', department: 'men' });
     await stock('dollars', 0.6, { price: '5.00', currency: 'USD' });

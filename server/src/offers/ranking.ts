@@ -1,19 +1,24 @@
 import type { GarmentType } from '@outfit/contract';
 import { colorDistance } from '../vision/describe/color';
+import { paletteGap } from '../vision/describe/palette';
 import type { Appearance } from '../vision/describe/types';
 import type { Neighbour } from './search';
 
 export interface Ranked extends Neighbour {
   /** 1 for the very same picture. */
   similarity: number;
+  /** The evidence that it is the very piece, up to 1. */
+  sameness: number;
 }
 
-const WEIGHTS = { look: 2 / 3, type: 2 / 15, color: 1 / 5 };
+const WEIGHTS = { look: 0.33, type: 0.15, color: 0.18 };
 /** Each colour difference of this size cuts a product's credit for colour to about a third. */
 const COLOR_FALLOFF = 20;
-/** Garments that are merely alike seldom pass this cosine, so beyond it looks outweigh type and colour, which are easily misread. */
-const TELLING_COSINE = 0.5;
-const COSINE_THAT_SETTLES_TYPE = 0.7;
+const PALETTE_FALLOFF = 10;
+/** Garments that are merely alike seldom reach this range. Across it sameness takes over from type and main colour, which change with the view. */
+const TELLING_SAMENESS = { from: 0.45, to: 0.55 };
+/** A product's type counts for less when its picture, and not its feed, gave it. */
+const TRUST_IN_GUESSED_TYPE = 0.8;
 
 /** Types that shops and shoppers name loosely, so that one half-answers a search for another. */
 const KIN: GarmentType[][] = [
@@ -41,24 +46,37 @@ export function typeAgreement(item: Pick<Appearance, 'type' | 'typeOdds'>, type:
   return Math.min(1, fit(type) / fit(item.type));
 }
 
-/** The part of similarity that does not depend on what the item is called. */
-export function likeness(item: Appearance, { cosine, appearance }: Neighbour): number {
-  const look = cosine / 2 + Math.max(0, cosine - TELLING_COSINE);
-  return (
-    WEIGHTS.look * look + WEIGHTS.color * Math.exp(-colorDistance(item.lab, appearance.lab) / COLOR_FALLOFF)
-  );
+/** How good an alternative the product is, up to about two thirds. */
+function likeness(item: Appearance, { cosine, appearance }: Neighbour): number {
+  const { type, typeOdds, lab } = appearance;
+  const ofType = typeOdds
+    ? TRUST_IN_GUESSED_TYPE *
+      Object.entries(typeOdds).reduce(
+        (sum, [guess, odds]) => sum + odds * typeAgreement(item, guess as GarmentType),
+        0,
+      )
+    : typeAgreement(item, type);
+  const ofColor = Math.exp(-colorDistance(item.lab, lab) / COLOR_FALLOFF);
+  return WEIGHTS.look * cosine + WEIGHTS.type * ofType + WEIGHTS.color * ofColor;
+}
+
+/** Half looks and half shades. Those around the garment count too: a shop's other photos show it with the same things. */
+function samenessOf({ palettes }: Appearance, { cosine, appearance }: Neighbour): number {
+  if (!palettes || !appearance.palettes) return 0;
+  const { item, crop } = appearance.palettes;
+  const gap = (paletteGap(palettes.item, item) + paletteGap(palettes.crop, crop)) / 2;
+  return (cosine + Math.exp(-gap / PALETTE_FALLOFF)) / 2;
 }
 
 /** Best first. */
 export function rank(item: Appearance, neighbours: Neighbour[]): Ranked[] {
+  const { from, to } = TELLING_SAMENESS;
   return neighbours
     .map((neighbour) => {
-      const byLooks = (neighbour.cosine - TELLING_COSINE) / (COSINE_THAT_SETTLES_TYPE - TELLING_COSINE);
-      const type = Math.max(typeAgreement(item, neighbour.appearance.type), Math.min(1, byLooks));
-      return {
-        ...neighbour,
-        similarity: Number((likeness(item, neighbour) + WEIGHTS.type * type).toFixed(4)),
-      };
+      const sameness = samenessOf(item, neighbour);
+      const telling = Math.min(1, Math.max(0, (sameness - from) / (to - from)));
+      const similarity = telling * sameness + (1 - telling) * likeness(item, neighbour);
+      return { ...neighbour, sameness, similarity: Number(similarity.toFixed(4)) };
     })
     .sort((a, b) => b.similarity - a.similarity);
 }

@@ -3,7 +3,7 @@ import type { ErrorCode } from '@outfit/contract';
 import type { Db } from '../db';
 import { toApiError } from '../http/api-error';
 import { defineJob } from '../jobs';
-import { matchItem, settleLayers } from '../offers';
+import { matchItem, settleCategories } from '../offers';
 import type { Platform } from '../platform';
 import type { FoundItem, SeenItem } from '../vision';
 import { itemColumns, type MatchedItem } from './items';
@@ -35,7 +35,7 @@ export async function findAndMatch(
   shopper: Shopper,
   onBoxes: (items: FoundItem[]) => void = () => {},
 ): Promise<MatchedItem[]> {
-  const seen = await settleLayers(db, await vision.scanPhoto(jpeg, onBoxes));
+  const seen = await settleCategories(db, await vision.scanPhoto(jpeg, onBoxes));
   return Promise.all(seen.map((item) => withMatches(db, item, shopper)));
 }
 

@@ -39,6 +39,10 @@ const NAMED_SHADES = COLORS.map((color) =>
 
 export const labOfColor = (color: Color): Lab => toLab(COLOR_SWATCHES[color]);
 
+export function labOfBytes(red: number, green: number, blue: number): Lab {
+  return toLab({ mode: 'rgb', r: red / 255, g: green / 255, b: blue / 255 });
+}
+
 /** CIE76: about 2 is barely visible, and above 25 is another colour. */
 export const colorDistance = (a: Lab, b: Lab): number => Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
 
@@ -51,13 +55,13 @@ export function nameColor([l, a, b]: Lab, leanings?: ArrayLike<number>): Color {
 
 /** The weighted median of each channel, which folds, highlights and a loose mask barely move. */
 export function mainColor({ data }: Pixels, weights: Float32Array): Lab {
-  const [r, g, b] = [0, 1, 2].map((channel) => {
+  const medians = [0, 1, 2].map((channel) => {
     const histogram = new Float64Array(256);
     // The trace of weight lets an empty mask fall back on the whole picture.
     for (let pixel = 0; pixel < weights.length; pixel++)
       histogram[data[3 * pixel + channel]!]! += weights[pixel]! + 1e-9;
     let left = histogram.reduce((sum, weight) => sum + weight, 0) / 2;
-    return histogram.findIndex((weight) => (left -= weight) <= 0) / 255;
+    return histogram.findIndex((weight) => (left -= weight) <= 0);
   }) as [number, number, number];
-  return toLab({ mode: 'rgb', r, g, b });
+  return labOfBytes(...medians);
 }

@@ -9,8 +9,9 @@ import { assetPath } from '../../paths';
 import { readLinear } from '../models/layers';
 import { openWeights } from '../models/safetensors';
 import { nameColor } from './color';
+import type { Sighting } from './item';
 import { namePattern } from './pattern';
-import type { Appearance, Lab } from './types';
+import type { Appearance } from './types';
 import { best, dot, softmax, unit } from './vectors';
 
 const LEAST_TYPE_ODDS = 0.02;
@@ -29,6 +30,7 @@ export class Heads {
   private readonly types = this.head('types');
   private readonly patterns = this.head('patterns');
   private readonly colors = this.head('colors');
+  private readonly seasons = this.head('seasons');
   private readonly clothing = this.head('clothing');
   private readonly notClothing = this.head('notClothing');
   private readonly patchCategories = this.head('patchCategories');
@@ -48,8 +50,9 @@ export class Heads {
     return { clothing: clothing!, categories };
   }
 
-  appearance(pooled: Float32Array, lab: Lab, category: Category, knownType?: GarmentType): Appearance {
+  appearance({ pooled, lab, palettes }: Sighting, category: Category, knownType?: GarmentType): Appearance {
     const kind = knownType ? { type: knownType } : this.guessType(pooled, category);
+    const [summer, winter] = softmax(this.seasons(pooled));
     return {
       embedding: unit(this.imageProjection(pooled)),
       ...kind,
@@ -57,6 +60,8 @@ export class Heads {
       color: nameColor(lab, this.colors(pooled)),
       lab,
       pattern: namePattern(kind.type, this.patterns(pooled)),
+      palettes,
+      summery: Number((summer! - winter!).toFixed(2)),
     };
   }
 

@@ -32,8 +32,8 @@ export async function loadDescriber(store: ModelStore, threads: number): Promise
       const grids = shareOutGrids(items.map((item) => item.category));
       return Promise.all(
         items.map(async (item, index) => {
-          const { pooled, lab } = await sightItem(encoder, photo, item, grids[index]!);
-          return heads.appearance(pooled, lab, item.category, item.type);
+          const sighting = await sightItem(encoder, photo, item, grids[index]!);
+          return heads.appearance(sighting, item.category, item.type);
         }),
       );
     },

@@ -3,12 +3,14 @@ import type { ImageEncoder } from '../models/siglip';
 import type { Pixels } from '../photo/pixels';
 import type { Mask } from '../types';
 import { mainColor } from './color';
-import type { Lab } from './types';
+import { paletteOf } from './palette';
+import type { Appearance } from './types';
 import { coverageOf, patchCoverage, viewOf, widen, type View } from './view';
 
 export const CONTEXT_MARGIN = 0.08;
 /** What surrounds an item still says something about it, such as how long it is. */
 const SURROUNDINGS_WEIGHT = 0.05;
+const SHADES = { item: 4, crop: 6 };
 
 /** A scan's time grows with its patches, so its items share this many. */
 const PATCHES_PER_SCAN = 360;
@@ -36,9 +38,8 @@ export function shareOutGrids(categories: Category[]): number[] {
   );
 }
 
-export interface Sighting {
+export interface Sighting extends Pick<Appearance, 'lab' | 'palettes'> {
   pooled: Float32Array;
-  lab: Lab;
 }
 
 /** What SigLIP and the pixels say of the covered part of a view. */
@@ -51,12 +52,12 @@ export async function focusOn(
   const focus = patchCoverage(view, coverage).map(
     (share) => SURROUNDINGS_WEIGHT + (1 - SURROUNDINGS_WEIGHT) * share,
   );
+  const weights = coverage.map((share) => share * share);
+  const lab = mainColor(view, weights);
   return {
     pooled: await encoder.pool(tokens, focus),
-    lab: mainColor(
-      view,
-      coverage.map((share) => share * share),
-    ),
+    lab,
+    palettes: { item: paletteOf(view, lab, SHADES.item, weights), crop: paletteOf(view, lab, SHADES.crop) },
   };
 }
 

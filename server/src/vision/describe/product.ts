@@ -88,10 +88,10 @@ export async function readProduct(
       Math.floor((pixel % view.width) / SIGLIP_PATCH);
     return Math.max(standsOut, BACKDROP_WEIGHT) * Math.max(shares[patch]! / peak, doubt);
   });
-  const { pooled, lab } = await focusOn(encoder, view, tokens, coverage);
+  const sighting = await focusOn(encoder, view, tokens, coverage);
   return {
     category,
     wearable: classification.clothing >= LEAST_CLOTHING_ODDS[told.category ? 'named' : 'unnamed'],
-    appearance: heads.appearance(pooled, lab, category, told.type),
+    appearance: heads.appearance(sighting, category, told.type),
   };
 }
