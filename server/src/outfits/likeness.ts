@@ -15,7 +15,12 @@ function likeness(seen: Garment, owned: Garment): number {
   const sameType = owned.type === null ? 0.6 : Number(owned.type === seen.type);
   const color = Math.max(colorEcho(seen, owned), 0.85 * Number(seen.color === owned.color));
   const otherPattern = owned.pattern !== null && isPatterned(seen) !== isPatterned(owned);
-  return 0.4 * sameType + 0.5 * color + 0.4 * resemblance(seen, owned) - 0.25 * Number(otherPattern);
+  return (
+    0.4 * sameType +
+    0.5 * color +
+    0.4 * resemblance(seen.embedding, owned.embedding) -
+    0.25 * Number(otherPattern)
+  );
 }
 
 function nearest(seen: Garment, owned: readonly Garment[], least: number): Garment | undefined {

@@ -1,6 +1,7 @@
 import { type Color, GARMENT_TYPES, type GarmentType } from '@outfit/contract';
 import type { Lab } from '../../vision/describe/types';
 import { dot } from '../../vision/describe/vectors';
+import { characterAmong } from './character';
 import { type Garment, isOneOf } from './garment';
 
 const NEUTRALS: Color[] = ['black', 'grey', 'white', 'cream', 'beige', 'camel', 'brown', 'navy'];
@@ -78,16 +79,15 @@ export function isMismatch(a: Garment, b: Garment): boolean {
   );
 }
 
-/** The cosine of two pictures' embeddings; 0 when either has no picture. */
-export const resemblance = ({ embedding: a }: Garment, { embedding: b }: Garment): number =>
-  a && b ? dot(a, b) : 0;
+/** The cosine of two unit vectors; 0 when either piece has no picture. */
+export const resemblance = (a?: Float32Array, b?: Float32Array): number => (a && b ? dot(a, b) : 0);
 
-/** How well two pieces go together, from about -1 to 1. */
-function compatibility(a: Garment, b: Garment): number {
+/** What colour, pattern, season and type say of a pair. */
+function byRules(a: Garment, b: Garment): number {
   const stepsApart = (trait: 'formality' | 'warmth', free: number): number =>
     Math.max(0, Math.abs(a[trait] - b[trait]) - free);
   return (
-    2 * resemblance(a, b) +
+    0.2 * (a.summery ?? 0) * (b.summery ?? 0) +
     0.25 * colorEcho(a, b) -
     0.5 * colorClash(a, b) -
     0.4 * Number(isPatterned(a) && isPatterned(b)) -
@@ -97,14 +97,18 @@ function compatibility(a: Garment, b: Garment): number {
   );
 }
 
-const pairs = new WeakMap<Garment, Map<Garment, number>>();
+/** How well a piece goes with the rest of a look, from about -1 to 1. */
+export type Fit = (garment: Garment, others: readonly Garment[]) => number;
 
-/** A search meets the same pair in many drafts. */
-function remembered(a: Garment, b: Garment): number {
-  const known = pairs.get(a) ?? pairs.set(a, new Map()).get(a)!;
-  return known.get(b) ?? known.set(b, compatibility(a, b)).get(b)!;
+export function fitAmong(pool: readonly Garment[]): Fit {
+  const characterOf = characterAmong(pool);
+  // A search meets the same pair in many drafts.
+  const pairs = new Map<Garment, Map<Garment, number>>();
+  function compatibility(a: Garment, b: Garment): number {
+    const known = pairs.get(a) ?? pairs.set(a, new Map()).get(a)!;
+    if (!known.has(b)) known.set(b, 2 * resemblance(characterOf(a), characterOf(b)) + byRules(a, b));
+    return known.get(b)!;
+  }
+  return (garment, others) =>
+    others.reduce((sum, other) => sum + compatibility(garment, other), 0) / (others.length || 1);
 }
-
-/** How well a piece goes with the rest of a look. */
-export const fitsWith = (garment: Garment, others: readonly Garment[]): number =>
-  others.reduce((sum, other) => sum + remembered(garment, other), 0) / (others.length || 1);

@@ -1,7 +1,7 @@
 import { CATEGORIES, competes, isWearable, placeOnBody } from '@outfit/contract';
 import { balance, isCoat } from './balance';
 import type { Brief } from './brief';
-import { fitsWith, isMismatch } from './compatibility';
+import { type Fit, fitAmong, isMismatch } from './compatibility';
 import { coreOf, type Garment, keyOf } from './garment';
 import { isRefused, isUnsuitable, suitability } from './suitability';
 
@@ -27,8 +27,10 @@ const MOST_PIECES = 8;
 const UNSTYLED = ['wallet', 'socks', 'glasses'];
 
 /** Past a point, pieces that are more alike go no better together: that way lies white from head to toe. */
-const harmony = (garment: Garment, others: readonly Garment[]): number =>
-  PAIR_WEIGHT * Math.min(0.3, fitsWith(garment, others));
+function harmonyAmong(pool: readonly Garment[]): Fit {
+  const fit = fitAmong(pool);
+  return (garment, others) => PAIR_WEIGHT * Math.min(0.3, fit(garment, others));
+}
 
 const isAccessory = ({ category }: Garment): boolean => category === 'accessory';
 
@@ -42,7 +44,7 @@ const SLOTS: Slot[] = [
 ];
 
 /** A beam search: the best cores, then one slot after another, keeping `width` drafts at each step. */
-function search(pool: readonly Garment[], brief: Brief, width: number): Garment[] | undefined {
+function search(pool: readonly Garment[], brief: Brief, harmony: Fit, width: number): Garment[] | undefined {
   const suits = suitability(brief);
   const balanceOf = balance(brief);
   const scores = new Map(pool.map((garment) => [garment, suits(garment)]));
@@ -123,13 +125,17 @@ export function composeLook(garments: readonly Garment[], brief: Brief): Garment
       !UNSTYLED.includes(garment.type!) &&
       !brief.locked.some(({ id }) => id === garment.id),
   );
-  return search(pool, brief, 8) ?? (brief.taken.length > 0 ? search(pool, brief, 32) : undefined);
+  const harmony = harmonyAmong(garments);
+  return (
+    search(pool, brief, harmony, 8) ?? (brief.taken.length > 0 ? search(pool, brief, harmony, 32) : undefined)
+  );
 }
 
 /** The pool's pieces that could stand in for `replaced` beside the brief's locked pieces, best first. */
 export function rankSwaps(pool: readonly Garment[], replaced: Garment, brief: Brief): Garment[] {
   const suits = suitability(brief);
   const balanceOf = balance(brief);
+  const harmony = harmonyAmong(pool);
   const { locked } = brief;
   return pool
     .filter(

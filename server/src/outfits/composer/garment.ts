@@ -25,6 +25,8 @@ export interface Garment extends GarmentTraits {
   lab: Lab | null;
   pattern: Pattern | null;
   embedding?: Float32Array;
+  /** From -1 to 1; see `Appearance`. */
+  summery?: number;
   department?: Department;
   /** Not in the wardrobe. */
   toBuy: boolean;
@@ -72,13 +74,14 @@ export function ownedGarment(item: WardrobeItem, seen?: Appearance): Garment {
     formality: item.formality ?? usual.formality,
     seasons: item.seasons?.length ? item.seasons : usual.seasons,
     embedding: seen?.embedding,
+    summery: seen?.summery,
     toBuy: item.status !== 'owned',
     piece: { wardrobeItemId: item.id, category: item.category, note: item.name },
   };
 }
 
 export function seenGarment(id: string, category: Category, seen: Appearance, offer?: Offer): Garment {
-  const { type, color, lab, pattern, embedding } = seen;
+  const { type, color, lab, pattern, embedding, summery } = seen;
   return {
     ...defaultTraits(category, type),
     id,
@@ -88,6 +91,7 @@ export function seenGarment(id: string, category: Category, seen: Appearance, of
     lab,
     pattern,
     embedding,
+    summery,
     toBuy: true,
     piece: { category, note: offer?.title ?? '', ...(offer && { offerId: offer.id, offer }) },
   };
