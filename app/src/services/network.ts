@@ -5,13 +5,17 @@ import { serverAddress } from './serverAddress';
 
 /** Online means that our own server answers, which it may do on a network with no internet. */
 export function watchNetwork(store: AppStore): () => void {
+  const report = (online: boolean): void => void store.dispatch(connectionChanged(online));
   NetInfo.configure({
     reachabilityUrl: `${serverAddress()}/health`,
-    reachabilityTest: async () => true,
+    async reachabilityTest() {
+      // NetInfo passes on Android's own "no internet" at every event, and does not repeat an answer that it had before.
+      report(true);
+      return true;
+    },
     useNativeReachability: false,
     shouldFetchWiFiSSID: false,
   });
-  const report = (online: boolean): void => void store.dispatch(connectionChanged(online));
   const stop = NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
     report(isConnected !== false && isInternetReachable !== false),
   );
