@@ -11,14 +11,15 @@ import { type AppStore, createStore } from '../../store';
 import { notificationsEdited, profileEdited } from '../../store/accountSlice';
 import { changesPulled } from '../../store/records/slice';
 import { call } from '../api';
+import { permission } from './permission';
 
-const mockPhone = { status: 'granted', scheduled: new Map<string, any>() };
+const mockPhone = { status: 'granted', canAskAgain: false, scheduled: new Map<string, any>() };
 
 jest.mock('../api', () => ({ call: jest.fn(async () => ({ notices: [] })) }));
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
-  getPermissionsAsync: async () => ({ status: mockPhone.status }),
-  requestPermissionsAsync: async () => (mockPhone.status = 'granted'),
+  getPermissionsAsync: async () => ({ ...mockPhone }),
+  requestPermissionsAsync: jest.fn(async () => (mockPhone.status = 'granted')),
   getDevicePushTokenAsync: async () => ({ data: 'abc123' }),
   getAllScheduledNotificationsAsync: async () => [...mockPhone.scheduled.values()],
   scheduleNotificationAsync: async (request: any) => mockPhone.scheduled.set(request.identifier, request),
@@ -55,8 +56,8 @@ const wish: WardrobeItem = {
 let store: AppStore;
 let stop: () => void;
 
-async function launch(status = 'granted') {
-  mockPhone.status = status;
+async function launch(status = 'granted', canAskAgain = false) {
+  Object.assign(mockPhone, { status, canAskAgain });
   store = createStore();
   stop = await keepNotificationsInStep(store, 'ada');
 }
@@ -112,6 +113,14 @@ test('permission is asked for after onboarding, and the push token is then regis
       body: { platform: 'ios', token: 'abc123', language: 'en' },
     }),
   );
+});
+
+test('a new Android phone, which reports "denied" from the start, is asked once', async () => {
+  const request = jest.mocked(Notifications.requestPermissionsAsync).mockResolvedValueOnce({} as never);
+  await launch('denied', true);
+  store.dispatch(profileEdited({}));
+  await waitFor(() => expect(permission.get()).toBe('denied'));
+  expect(request).toHaveBeenCalledTimes(1);
 });
 
 test('tapping a notification opens its subject', async () => {

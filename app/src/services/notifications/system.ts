@@ -2,9 +2,10 @@ import { NotificationCategory } from '@outfit/contract';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { i18n } from '../../i18n';
+import { storage } from '../storage';
 import type { Reminder } from './reminders';
 import { scansOnScreen, Subject } from './subjects';
-import type { NotificationSystem } from './systemTypes';
+import type { NotificationSystem, Permission } from './systemTypes';
 
 const subjectOf = ({ request }: Notifications.Notification): Subject | undefined =>
   Subject.safeParse(request.content.data).data;
@@ -43,10 +44,24 @@ async function schedule(reminders: Reminder[]): Promise<void> {
   }
 }
 
+const ASKED = 'device/askedForNotifications';
+
+/** From version 13, Android reports "denied" also before the user has been asked. */
+async function permission(): Promise<Permission> {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  return status === 'denied' && canAskAgain && !(await storage.read(ASKED)) ? 'undetermined' : status;
+}
+
+async function ask(): Promise<void> {
+  await nameChannels();
+  await Notifications.requestPermissionsAsync();
+  await storage.write({ [ASKED]: true });
+}
+
 export const system: NotificationSystem = {
   schedule,
-  permission: async () => (await Notifications.getPermissionsAsync()).status,
-  ask: () => nameChannels().then(() => Notifications.requestPermissionsAsync()),
+  permission,
+  ask,
   openSettings: () => void Linking.openSettings(),
 
   async pushAddress() {
