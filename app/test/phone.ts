@@ -46,7 +46,11 @@ class File {
 export const fileSystem = {
   File,
   Directory,
-  Paths: { document: 'file:///documents', cache: 'file:///cache' },
+  Paths: {
+    document: new Directory('file:///documents'),
+    cache: new Directory('file:///cache'),
+    appleSharedContainers: { group: new Directory('file:///group') },
+  },
 };
 
 export const resized = jest.fn();

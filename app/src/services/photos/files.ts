@@ -26,9 +26,19 @@ export async function dropPhoto(key: string): Promise<void> {
   if (file.exists) file.delete();
 }
 
-/** Also removes the copies that the picker and the converter leave of every photo. */
+const PHOTO_NAME = /\.(jpe?g|png|hei[cf]|webp|avif)$/i;
+
+/** The share module copies every photo, on iOS to a folder that the system never empties. */
+export async function dropSharedCopies(spared: string[] = []): Promise<void> {
+  for (const folder of [Paths.cache, ...Object.values(Paths.appleSharedContainers)])
+    for (const file of folder.list())
+      if (PHOTO_NAME.test(file.name) && !spared.some((uri) => uri.endsWith(file.name))) file.delete();
+}
+
+/** Also removes the copies that sharing, the picker and the converter leave of every photo. */
 export async function dropPhotosUnder(prefix: string): Promise<void> {
   const copies = ['ImagePicker', 'ImageManipulator'].map((name) => new Directory(Paths.cache, name));
   for (const folder of [new Directory(Paths.document, 'photos', prefix), ...copies])
     if (folder.exists) folder.delete();
+  await dropSharedCopies();
 }

@@ -65,10 +65,12 @@ beforeEach(async () => {
 });
 
 test('a share that opens the app shows Share Landing, then Results, and is not scanned again at the next start', async () => {
+  const earlier = photoFile('file:///group/earlier.HEIC');
   shareFromIos(image());
   render(<App />);
   await see('Finding this look…');
   await see('Navy skirt');
+  expect(files.has(earlier)).toBe(false);
   expect(resized).toHaveBeenCalledWith({ width: 1536, height: 2048 });
 
   await restart();
@@ -96,17 +98,18 @@ test('the same image shared twice, with the app in front throughout, makes two s
   expect(sent()[0]!.createdAt).not.toBe(sent()[1]!.createdAt);
 });
 
-test('several images make several scans, even with one name, and a link makes one', async () => {
+test('several images make several scans, whatever their names and folders, and a link makes one', async () => {
   render(<App />);
   await see('Scan your first look');
-  const namesakes = ['content://a/1', 'content://a/2'].map((uri) => ({
-    contentUri: photoFile(uri),
-    filePath: '/cache/overwritten.png',
+  const paths = ['/data/twin.png', '/data/twin.png', '/data/50% [1].png', '/storage/emulated/0/look.png'];
+  const unreadable = paths.map((filePath, index) => ({
+    contentUri: photoFile(`content://a/${index}`),
+    filePath,
     mimeType: 'image/png',
   }));
-  act(() => shareFromAndroid({ files: namesakes }));
+  act(() => shareFromAndroid({ files: unreadable }));
   act(() => shareFromAndroid({ text: 'Love this (https://shop.example/w_500,h_700/coat.jpg)!' }));
-  await until(() => expect(sent()).toHaveLength(3));
+  await until(() => expect(sent()).toHaveLength(5));
   expect(server.links).toEqual(['https://shop.example/w_500,h_700/coat.jpg']);
 });
 
