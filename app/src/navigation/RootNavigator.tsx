@@ -22,6 +22,9 @@ import type { RootParams } from './types';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
+// From iOS 26 a drag anywhere would go back, also one that is meant for a box, a zoomed photo or a piece.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const SIGNED_IN_SCREENS = Object.entries({
   Home: HomeScreen,
   ...scanScreens,
@@ -48,7 +51,7 @@ export function RootNavigator(): ReactElement {
       direction={useRightToLeft() ? 'rtl' : 'ltr'}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {userId === null ? (
           <Stack.Screen name="SignIn" component={unreadable ? StartFailureScreen : SignInScreen} />
         ) : (

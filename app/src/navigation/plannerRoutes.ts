@@ -17,7 +17,7 @@ interface LookParams {
 export type PlannerParams = {
   WardrobeItem: { id: string };
   AddClothes: { photos: PickedPhoto[] };
-  Stylebook: { id: string };
+  Stylebook: { id: string; lookId?: string };
   /** Edits a saved look, or starts one from `pieces`. With `forPlan` it hands the look back to the plan form. */
   LookEditor: LookParams & {
     pieces?: Piece[];

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/common/Button';
@@ -18,13 +18,12 @@ import { space } from '../styles/theme';
 export function StylebookScreen({
   navigation,
   route: {
-    params: { id },
+    params: { id, lookId },
   },
 }: ScreenProps<'Stylebook'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const stylebook = useAppSelector(selectStylebooksById).get(id);
-  const [lookId, setLookId] = useState<string>();
   if (!stylebook) return <MissingRecord />;
 
   const { title, occasion, date, weather, looks } = stylebook;
@@ -62,7 +61,7 @@ export function StylebookScreen({
                 key={each.id}
                 label={each.name || formatNumber(index + 1)}
                 selected={each === look}
-                onPress={() => setLookId(each.id)}
+                onPress={() => navigation.setParams({ lookId: each.id })}
               />
             ))}
           </PillGroup>

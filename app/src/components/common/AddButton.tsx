@@ -1,8 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { radius, space, themedStyles } from '../../styles/theme';
+import { useSystemBack } from '../../utils/useSystemBack';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
@@ -23,15 +24,12 @@ export function AddButton({ label, choices }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const close = useCallback(() => setOpen(false), []);
+  useSystemBack(open && close);
   return (
     <>
       {open && (
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => setOpen(false)}
-          style={[StyleSheet.absoluteFill, styles.veil]}
-        />
+        <Pressable aria-hidden tabIndex={-1} onPress={close} style={[StyleSheet.absoluteFill, styles.veil]} />
       )}
       <View style={styles.corner}>
         <Touch
@@ -49,7 +47,7 @@ export function AddButton({ label, choices }: Props): ReactElement {
                 label={choice.label}
                 style={styles.choice}
                 onPress={() => {
-                  setOpen(false);
+                  close();
                   choice.onPress();
                 }}
               >

@@ -22,6 +22,7 @@ export function ConfirmHost(): ReactElement | null {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={question.title}
       onRequestClose={() => question.answer(false)}
     >

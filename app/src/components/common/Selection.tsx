@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { counted } from '../../i18n/format';
 import { radius, space, themedStyles } from '../../styles/theme';
+import { useSystemBack } from '../../utils/useSystemBack';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -25,6 +26,7 @@ export function useSelection(): Selection {
       setIds((now = []) => (now.includes(id) ? now.filter((other) => other !== id) : [...now, id])),
     [],
   );
+  useSystemBack(ids !== undefined && end);
   return { active: ids !== undefined, ids: ids ?? [], start, toggle, end };
 }
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -35,8 +36,7 @@ interface Props {
 const DISMISS_DISTANCE = 100;
 const DISMISS_VELOCITY = 900;
 
-/** Open while it is rendered: a bottom sheet on phones, a centred dialog on wide windows. */
-export function Sheet({ title, onClose, height, scroll = true, footer, children }: Props): ReactElement {
+function OpenSheet({ title, onClose, height, scroll = true, footer, children }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const window = useWindowDimensions();
@@ -66,6 +66,7 @@ export function Sheet({ title, onClose, height, scroll = true, footer, children 
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -114,6 +115,17 @@ export function Sheet({ title, onClose, height, scroll = true, footer, children 
       </GestureHandlerRootView>
     </Modal>
   );
+}
+
+/**
+ * Open while it is rendered: a bottom sheet on phones, a centred dialog on wide windows.
+ * It steps aside while another screen covers its own, and is there again afterwards.
+ */
+export function Sheet(props: Props): ReactElement | null {
+  const focused = useIsFocused();
+  // Meanwhile it holds its place in the browser's history.
+  useEffect(() => (focused ? undefined : onBackButton(() => false)), [focused]);
+  return focused ? <OpenSheet {...props} /> : null;
 }
 
 const useStyles = themedStyles((colors) => ({

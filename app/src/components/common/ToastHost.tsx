@@ -1,7 +1,8 @@
 import { OverlayProvider } from '@gluestack-ui/overlay';
 import { createToastHook, ToastProvider } from '@gluestack-ui/toast';
 import { useEffect, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { currentToast, type Toast } from '../../services/prompts';
 import { radius, space, themedStyles, TOUCH_SIZE } from '../../styles/theme';
 import { createSignal, useSignal } from '../../utils/signal';
@@ -17,11 +18,20 @@ interface Props {
 const useToast = createToastHook(View, View);
 const hosts = createSignal<string[]>([]);
 
-function ToastCard({ message, action, placement }: Toast & Props): ReactElement {
+// At the foot: clear of the tab bar with the add button above it, and of a screen's footer.
+const MARGINS = { top: space.xl, bottom: 144 };
+
+function ToastCard({ message, action, placement }: Toast & Required<Props>): ReactElement {
   const styles = useStyles();
   const width = Math.min(useWindowDimensions().width - 2 * space.edge, 480);
+  const insets = useSafeAreaInsets();
+  // The library keeps clear of the system's bars everywhere but on Android.
+  const margin = MARGINS[placement] + (Platform.OS === 'android' ? insets[placement] : 0);
   return (
-    <View role="alert" style={[styles.card, placement === 'top' ? styles.top : styles.bottom, { width }]}>
+    <View
+      role="alert"
+      style={[styles.card, placement === 'top' ? { marginTop: margin } : { marginBottom: margin }, { width }]}
+    >
       <Text variant="label" color="onInverse" style={styles.message}>
         {message}
       </Text>
@@ -79,9 +89,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.tile,
     backgroundColor: colors.inverse,
   },
-  top: { marginTop: space.xl },
-  // Clear of the tab bar with the add button above it, and of a screen's footer.
-  bottom: { marginBottom: 144 },
   message: { flex: 1, paddingVertical: space.md },
   action: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
 }));

@@ -28,7 +28,9 @@ export function LookStrip({ itemId }: { itemId: string }): ReactElement | null {
           <View style={styles.look}>
             <LookTile
               saved={saved}
-              onPress={() => navigation.navigate('Stylebook', { id: saved.stylebook.id })}
+              onPress={() =>
+                navigation.navigate('Stylebook', { id: saved.stylebook.id, lookId: saved.look.id })
+              }
             />
           </View>
         )}

@@ -13,18 +13,28 @@ export interface DateChoice {
   onClose(): void;
 }
 
+/** A fixed share of the window keeps the arrows in place from month to month. */
+export const CALENDAR_HEIGHT = 0.7;
+
 /** Picks a day from a month that shows what is already planned. */
-export function CalendarSheet({ title, chosen, onChoose, onClose }: DateChoice): ReactElement {
+export function Calendar({ chosen, onChoose }: Pick<DateChoice, 'chosen' | 'onChoose'>): ReactElement {
   const today = useToday();
   const [month, setMonth] = useState(chosen);
   return (
-    // A fixed height keeps the arrows in place from month to month.
-    <Sheet title={title} height={0.7} onClose={onClose}>
+    <>
       <PeriodBar
         title={formatDay(month, { month: 'long', year: 'numeric' })}
         onStep={(months) => setMonth(addMonths(month, months))}
       />
       <MonthGrid month={month} today={today} chosen={chosen} onChoose={onChoose} />
+    </>
+  );
+}
+
+export function CalendarSheet({ title, onClose, ...choice }: DateChoice): ReactElement {
+  return (
+    <Sheet title={title} height={CALENDAR_HEIGHT} onClose={onClose}>
+      <Calendar {...choice} />
     </Sheet>
   );
 }

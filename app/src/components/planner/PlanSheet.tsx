@@ -21,7 +21,7 @@ import { Text } from '../common/Text';
 import { Touch } from '../common/Touch';
 import { LookCollage } from '../looks/LookCollage';
 import { useLookName } from '../looks/shownPieces';
-import { CalendarSheet } from './CalendarSheet';
+import { Calendar, CALENDAR_HEIGHT } from './CalendarSheet';
 import { planName } from './planName';
 
 interface Props {
@@ -52,9 +52,12 @@ export function PlanSheet({ plan, today, onClose }: Props): ReactElement {
     );
   const wornLabel = t(plan.worn ? 'planner.notWorn' : 'planner.markWorn');
 
+  // The same sheet, since iOS cannot present one while another is closing.
   if (placing)
     return (
-      <CalendarSheet title={t(`planner.${placing}`)} chosen={plan.date} onChoose={place} onClose={onClose} />
+      <Sheet title={t(`planner.${placing}`)} height={CALENDAR_HEIGHT} onClose={onClose}>
+        <Calendar chosen={plan.date} onChoose={place} />
+      </Sheet>
     );
   return (
     <Sheet title={planName(plan, t)} onClose={onClose}>
@@ -63,7 +66,11 @@ export function PlanSheet({ plan, today, onClose }: Props): ReactElement {
         {saved && (
           <Touch
             label={lookName}
-            onPress={() => closeAnd(() => navigation.navigate('Stylebook', { id: saved.stylebook.id }))}
+            onPress={() =>
+              closeAnd(() =>
+                navigation.navigate('Stylebook', { id: saved.stylebook.id, lookId: saved.look.id }),
+              )
+            }
             style={styles.look}
           >
             <LookCollage pieces={saved.look.pieces} />

@@ -17,6 +17,7 @@ import { garmentName, selectItemsById } from '../../store/records';
 import { space } from '../../styles/theme';
 import { useRequest } from '../../utils/useRequest';
 import { Row } from '../common/Row';
+import { Sheet } from '../common/Sheet';
 import { EmptyState, ErrorState, LoadingState } from '../common/States';
 import { AddToWardrobeButton } from '../offers/AddToWardrobeButton';
 import { OfferRow } from '../offers/OfferRow';
@@ -25,7 +26,6 @@ import { ItemCrop, type ScanPhoto } from '../photo/ItemCrop';
 import { cheapestOffer, closestFirst } from './outfits';
 import { RefineForm } from './RefineForm';
 import { RefinementPills } from './RefinementPills';
-import { ScreenSheet } from './ScreenSheet';
 
 interface Props {
   item: DetectedItem;
@@ -64,7 +64,7 @@ export function OffersSheet({ item, photo, matching, ownedAlikeId, onClose }: Pr
 
   if (refining)
     return (
-      <ScreenSheet title={t('offers.refine')} height={HEIGHT} onClose={() => setRefining(false)}>
+      <Sheet title={t('offers.refine')} height={HEIGHT} onClose={() => setRefining(false)}>
         <RefineForm
           refinement={refinement}
           currency={cheapestOffer(item.offers, currency)?.currency ?? currency}
@@ -73,7 +73,7 @@ export function OffersSheet({ item, photo, matching, ownedAlikeId, onClose }: Pr
             setRefining(false);
           }}
         />
-      </ScreenSheet>
+      </Sheet>
     );
 
   function renderOffers(): ReactElement | ReactElement[] {
@@ -93,7 +93,7 @@ export function OffersSheet({ item, photo, matching, ownedAlikeId, onClose }: Pr
   }
 
   return (
-    <ScreenSheet
+    <Sheet
       title={name}
       height={HEIGHT}
       onClose={onClose}
@@ -121,7 +121,7 @@ export function OffersSheet({ item, photo, matching, ownedAlikeId, onClose }: Pr
       )}
       {renderOffers()}
       {!matching && <StoreSearches description={`${name} ${refinement.words ?? ''}`} />}
-    </ScreenSheet>
+    </Sheet>
   );
 }
 

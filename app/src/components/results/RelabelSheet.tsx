@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { garmentName } from '../../store/records';
 import { Button } from '../common/Button';
 import { Choices } from '../common/Choices';
-import { ScreenSheet } from './ScreenSheet';
+import { Sheet } from '../common/Sheet';
 
 interface Label {
   category: Category;
@@ -28,7 +28,7 @@ export function RelabelSheet({ item, onSave, onClose }: Props): ReactElement {
   const [label, setLabel] = useState<Label>({ category: item.category, type: item.type ?? undefined });
   const { category, type } = label;
   return (
-    <ScreenSheet
+    <Sheet
       title={t('results.relabel')}
       height={0.7}
       onClose={onClose}
@@ -48,6 +48,6 @@ export function RelabelSheet({ item, onSave, onClose }: Props): ReactElement {
         nameOf={(each) => garmentName({ category, type: each })}
         onChange={(each) => setLabel({ category, type: each })}
       />
-    </ScreenSheet>
+    </Sheet>
   );
 }

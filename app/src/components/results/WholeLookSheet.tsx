@@ -9,10 +9,10 @@ import { useAppSelector } from '../../store/hooks';
 import { garmentName } from '../../store/records';
 import { space } from '../../styles/theme';
 import { Segments } from '../common/Choices';
+import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { OfferRow } from '../offers/OfferRow';
 import { cheapestOffer, closestFirst } from './outfits';
-import { ScreenSheet } from './ScreenSheet';
 
 const WAYS = ['results.closest', 'offers.lowest'] as const;
 type Way = (typeof WAYS)[number];
@@ -30,7 +30,7 @@ export function WholeLookSheet({ items, onClose }: { items: DetectedItem[]; onCl
   }));
   const totals = totalsByCurrency(picks.flatMap(({ offer }) => offer ?? []));
   return (
-    <ScreenSheet
+    <Sheet
       title={t('results.wholeLook')}
       onClose={onClose}
       footer={
@@ -64,7 +64,7 @@ export function WholeLookSheet({ items, onClose }: { items: DetectedItem[]; onCl
           )}
         </View>
       ))}
-    </ScreenSheet>
+    </Sheet>
   );
 }
 

@@ -112,6 +112,8 @@ export function ItemFields({ form: { control, setValue }, children }: Props): Re
         name="notes"
         label={t('wardrobe.notes')}
         multiline
+        // iOS brings the caret above the keyboard only in a box that does not scroll itself.
+        scrollEnabled={false}
         maxLength={2000}
         style={styles.notes}
       />
