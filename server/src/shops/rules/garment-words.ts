@@ -30,7 +30,7 @@ export const HEAD_LAST: Partial<Record<Meaning, string>> = {
   leggings: 'legging jegging tayt レギンス 레깅스 легинсы',
   shorts: 'shorts short bermuda şort kurze_hose korte_broek ショートパンツ 短裤 短褲 반바지 шорты szorty',
   skirt:
-    'skirt skort minirock midirock maxirock jeansrock faltenrock röcke rok rokken *nederdel *kjol *skjørt hame etek スカート 半身裙 스커트 치마 юбка юбки spódnica sukně',
+    'skirt skort bleistiftrock plisseerock minirock midirock maxirock jeansrock faltenrock röcke rok rokken *nederdel *kjol *skjørt hame etek スカート 半身裙 스커트 치마 юбка юбки spódnica sukně',
   any_dress:
     'dress sundress minidress *kleid *jurk *kjole *klänning *mekko elbise ワンピース ドレス 连衣裙 連衣裙 洋裝 원피스 платье платья сукня sukienka sukienki šaty',
   evening_dress: 'gown evening_dress abendkleid avondjurk',
@@ -84,7 +84,8 @@ export const HEAD_LAST: Partial<Record<Meaning, string>> = {
   socks: 'sock *socke sokken strumpor çorap 靴下 袜 양말 носки',
   underwear: `underwear undergarment innerwear lingerie intimates bra bralette brief boxer boxer_shorts boxershorts trunk thong knickers panty panties
     underpants undershirt shapewear hosiery pantyhose stockings sleepwear nightwear pyjama pajama pyjama_pants pajama_pants pyjama_top
-    pyjama_bottoms nightgown nightdress bathrobe dressing_gown swimwear swimsuit bikini bikini_top bikini_bottom tankini swim_shorts
+    pyjama_bottoms pyjama_shorts pajama_shorts pyjama_shirt pajama_top sleep_shorts sleep_shirt nightshirt nightie
+    swim_top swim_bottom swimming_shorts bathing_suit nightgown nightdress bathrobe dressing_gown swimwear swimsuit bikini bikini_top bikini_bottom tankini swim_shorts
     *unterwäsche *unterhose *unterhemd *strumpfhose nachthemd schlafanzug bademantel bademode badeanzug badehose bh ondergoed
     onderbroek badpak undertøj underbukser underkläder trosor iç_giyim sütyen külot mayo 下着 水着 ブラジャー パジャマ 内衣 内裤 文胸
     泳衣 睡衣 속옷 수영복 белье трусы бюстгальтер купальник пижама bielizna biustonosz majtki`,
@@ -93,7 +94,8 @@ export const HEAD_LAST: Partial<Record<Meaning, string>> = {
     electronics furniture homeware lamp floodlight television tv monitor headphone charger phone_case yoga_mat toy keychain keyring key_ring
     notebook soap skincare toiletries home_accessories luggage_tag skis snowboards bindings helmet headlamp
     sleeping_bag shoe_care shoe_polish hanger gutschein tasse kerze kissen gavekort cadeaubon ギフトカード 香水`,
-  noise: 'short_sleeve short_sleeved tie_dye cap_sleeve boot_cut pull_on high_top low_top top_handle',
+  noise: `short_sleeve short_sleeved tie_dye tie_neck tie_waist tie_front tie_back tie_detail cap_sleeve cap_toe boot_cut pull_on high_top
+    low_top top_handle paper_bag ring_spun bottle_green cushion_cut`,
 };
 
 /** Languages whose names start with the thing itself: a robe chemise is a dress. */

@@ -25,6 +25,11 @@ test.each([
   ['Aurora', '196', 'accessory', 'necklace'],
   ['Block button up', '', 'top', 'shirt'],
   ['Powder jacket', 'Snowboard > Jackets', 'outerwear', undefined],
+  ['Wrap dress tie waist', '', 'dress', undefined],
+  ['Wool jumper bottle green', '', 'top', 'sweater'],
+  ['Longue veste en jean', '', 'outerwear', undefined],
+  ['T-shirt "Book Club"', '', 'top', 't_shirt'],
+  ['T-Shirt Toy Story', 'Herren > T-Shirts', 'top', 't_shirt'],
   ['Aurora', 'New in', undefined, undefined],
 ])('knows %s under "%s"', (title, path, category, type) =>
   expect(classifyGarment(title, [path])).toEqual({ category, type }),
@@ -36,6 +41,8 @@ test.each([
   ['Aurora', '211', SKIP.underwear],
   ['Aurora', '696 - Home & Garden > Decor', SKIP.notClothing],
   ['Soutien-gorge', '', SKIP.underwear],
+  ['Chemise de nuit', '', SKIP.underwear],
+  ['Pyjama shorts', '', SKIP.underwear],
   ['Anchor mug', 'Clothing > Tops', SKIP.notClothing],
   ['Aurora', 'Home & Garden > Decor', SKIP.notClothing],
 ])('leaves out %s under "%s"', (title, path, reason) =>
@@ -55,6 +62,10 @@ test.each([
   [{ productType: 'Kids > Unisex > Tops' }, 'children'],
   [{ title: 'Le Bambino bag', productType: 'Women > Bags' }, 'women'],
   [{ category: '182' }, 'children'],
+  [{ productType: 'Garçons > Pantalons' }, 'children'],
+  [{ ageGroup: 'Kleinkinder' }, 'children'],
+  [{ title: 'Baby girl romper' }, 'children'],
+  [{ size: '6-12M' }, 'children'],
   [{ size: '3-4 Y' }, 'children'],
 ])('tells who %j is for', (row, wearer) => expect(wearerOf(row)).toBe(wearer));
 

@@ -38,24 +38,43 @@ const lookUp = (word: string): Word | undefined =>
   WORDS.get(word.replace(/es$|(?<=.{4})(en|er|e)$/, ''));
 
 /** The thing that a name is about, passing over the things that merely describe it. */
-function headOf(name: string): Meaning | undefined {
+function headOf(name: string, passedOver?: Meaning): Meaning | undefined {
   const tokens = name.replace(UNSPACED, ' $& ').match(/[\p{L}\p{M}]+/gu) ?? [];
   const found: Word[] = [];
   for (let at = 0; at < tokens.length; at++) {
     // What follows only describes: a "bracelet de bras" is no bra.
-    if (found.length > 0 && tokens[at] === 'de') break;
+    if (found.length > 0 && (tokens[at] === 'de' || (tokens[at] === 'en' && found.at(-1)!.leads))) break;
     const phrase = tokens[at + 1] ? lookUp(`${tokens[at]}_${tokens[at + 1]}`) : undefined;
     const word = phrase ?? lookUp(tokens[at]!) ?? WORDS.get(COMPOUND_END.exec(tokens[at]!)?.[1] ?? '');
     if (word?.leads && at === 0) return word.meaning;
-    if (word && word.meaning !== 'noise') found.push(word);
+    if (word && word.meaning !== 'noise' && word.meaning !== passedOver) found.push(word);
     if (phrase) at++;
   }
   return (found.findLast((word) => !word.leads) ?? found[0])?.meaning;
 }
 
 const TITLE_BREAK = /\s(?:with|in|for|mit|für|fur|aus|met|med|avec|con|com|[-–—|])\s|[,(]/;
-const titleMeaning = (title: string): Meaning | undefined =>
-  fold(title).split(TITLE_BREAK).map(headOf).find(Boolean);
+const QUOTED = /["“„«][^"“”»]+["“”»]/g;
+const NIGHTWEAR = /^(chemise de nuit|robe de chambre|camicia da notte)/;
+
+function titleMeaning(title: string, passedOver?: Meaning): Meaning | undefined {
+  const name = fold(title);
+  if (NIGHTWEAR.test(name)) return 'underwear';
+  // Quotes most often hold a slogan or a model's name.
+  return [...new Set([name.replace(QUOTED, ' '), name])]
+    .flatMap((text) => text.split(TITLE_BREAK))
+    .map((part) => headOf(part, passedOver))
+    .find(Boolean);
+}
+
+/** On a shelf of T-shirts, a "T-shirt Toy Story" is no toy. */
+function shelvedMeaning(title: string, shelf: Meaning | undefined): Meaning | undefined {
+  const named = titleMeaning(title);
+  const { category } = garmentOf(shelf);
+  if (named !== 'not_clothing' || !category || shelf === 'any_accessory') return named;
+  const worn = titleMeaning(title, named);
+  return garmentOf(worn).category === category ? worn : named;
+}
 
 function garmentOf(meaning: Meaning | undefined): Garment {
   if (meaning?.startsWith('any_')) return { category: meaning.slice(4) as Category };
@@ -68,7 +87,7 @@ const isLeftOut = (meaning: Meaning | undefined): boolean =>
 
 /** A shelf may list several things: "Coats & Jackets" still names a category, but "Bras & Tanks" names nothing. */
 function shelfMeaning(shelf: string): Meaning | undefined {
-  const meanings = shelf.split(/[&,+]|\s(?:and|und|et|y|e|og|och|en|и)\s/).map(headOf);
+  const meanings = shelf.split(/[&,+]|\s(?:and|und|et|y|e|og|och|en|и)\s/).map((name) => headOf(name));
   if (new Set(meanings).size === 1) return meanings[0];
   const categories = new Set(meanings.map((meaning) => garmentOf(meaning).category));
   const [category] = categories;
@@ -87,8 +106,8 @@ const LOOSE_SHELVES: (Meaning | undefined)[] = ['any_top', 'any_accessory', unde
 
 /** What the feed says a product is, from its category paths, most trusted first, and its title. */
 export function classifyGarment(title: string, paths: readonly string[]): Garment | Skip {
-  const named = titleMeaning(title);
   const shelves = paths.map((path) => pathMeanings(fold(path))).filter((meanings) => meanings.length > 0);
+  const named = shelvedMeaning(title, shelves[0]?.at(-1));
   const leftOut = [named, ...(shelves[0] ?? [])].find(isLeftOut);
   if (leftOut) return { reason: leftOut === 'underwear' ? SKIP.underwear : SKIP.notClothing };
 

@@ -20,15 +20,15 @@ const MEN = wordsLike(
 const UNISEX = wordsLike('unisex unisexe mixte унисекс', 'ユニセックス|男女|남녀');
 const CHILDREN = wordsLike(
   `kids kid's kidswear child children childrens childrenswear boys boy's girls girl's toddler toddlers infant infants newborn youth babies
-   kinder* mädchen* jungen enfant enfants fille filles garçon bébé niño niña niños niñas infantil bambino bambina bambini criança
+   baby.boy baby.girl babykleidung kleinkind* kinder* mädchen* jungen enfant enfants fille filles garçon bébé niño niña niños niñas infantil bambino bambina bambini criança
    meisjes jongens børn børne* piger drenge lapset çocuk dziecięc* anak детск* дитяч* أطفال اطفال ילדים`,
   'キッズ|ベビー|子供|童装|儿童|童裝|아동|키즈',
 );
 /** In a title these are as often a slogan or a colour, so they count only in a field of their own. */
 const CHILD_LABEL =
-  /(?:^|[>|,/])\s*(?:baby(?:\s*(?:&|and|clothing|clothes|boy|girl).*)?|kid|girl|boy|junge|barn)\s*(?:$|[>|,/])/;
+  /(?:^|[>|,/])\s*(?:baby(?:\s*(?:&|and|clothing|clothes|boy|girl).*)?|kid|girl|boy|junge|garcons|barn)\s*(?:$|[>|,/])/;
 const CHILD_SIZE =
-  /^(?:\d{1,2}\s*[-–/]\s*)?\d{1,2}\s*(?:y|yrs?|years?|months?|mths?|jahre|monate|ans|mois|anos|meses|ar|mdr)$|^[2-5]t$|^(?:116|122|128|134|146)$/;
+  /^(?:\d{1,2}\s*[-–/]\s*)?\d{1,2}\s*(?:y|yrs?|years?|months?|mths?|jahre|monate|ans|mois|anos|meses|ar|mdr)$|^\d{1,2}\s*[-–]\s*\d{1,2}\s*m$|^[2-5]t$|^(?:116|122|128|134|146)$/;
 
 function departmentIn(text: string): Department | undefined {
   const [women, men] = [WOMEN.test(text), MEN.test(text)];
