@@ -29,6 +29,9 @@ test.each(
     tabs: CLEAN,
     commas: table(ROWS, ','),
     semicolons: `sep=;\r\n${table(ROWS, ';')}`,
+    'a space after each comma': table(ROWS, '|')
+      .replaceAll(/\d[\d.]*,\d\d EUR/g, '"$&"')
+      .replaceAll('|', ', '),
     pipes: table(ROWS, '|'),
     'a title and empty rows': `Export, "June\n\n${CLEAN.replaceAll('\n', '\r\n\t\t\r\n')}`,
     'a total and a row of units': `${CLEAN.replace('\n', '\n\t\t\t\tEUR\tstatus\n')}Sum\t\t\t\t1\t\n`,
@@ -40,6 +43,10 @@ test.each(
     RSS,
     'Latin-1 RSS': Buffer.from(`<?xml version="1.0" encoding="ISO-8859-1"?>${RSS}`, 'latin1'),
     ATOM,
+    'Atom under a prefix': ATOM.replace(/<(\/?)(feed|entry|id|link)\b/g, '<$1ns0:$2').replace(
+      '>',
+      ' xmlns:ns0="http://www.w3.org/2005/Atom">',
+    ),
     JSON: JSON.stringify({ items: ROWS }),
     'JSON lines': ROWS.map((row) => JSON.stringify(row)).join('\n'),
   }),
@@ -117,6 +124,30 @@ test('without a group id, merges only rows that differ in size', async () => {
   expect(await readContent(rows('M', 'M'))).toHaveLength(2);
 });
 
+test.each(['0', '-', 'NULL', '\\N', 'n/a'])('joins no products by the group id %s', async (item_group_id) => {
+  const rows = [googleRow('a', { item_group_id, size: 'S' }), googleRow('b', { item_group_id, size: 'M' })];
+  expect(await readContent(table(rows))).toHaveLength(2);
+});
+
+test.each([
+  [{ link: 'https://shop.example/p?id=1&amp;copy=2' }, { url: 'https://shop.example/p?id=1&copy=2' }],
+  [{ link: 'shop.example/a' }, { url: 'https://shop.example/a' }],
+  [{ link: '//shop.example/a' }, { url: 'https://shop.example/a' }],
+  [{ link: 'index.php/a' }, { url: 'https://base.example/index.php/a' }],
+  [
+    { image_link: 'https://cdn.example/w_1,h_2/a?b&#038;c, https://cdn.example/d' },
+    { picture: 'https://cdn.example/w_1,h_2/a?b&c' },
+  ],
+  [{ price: '49,90&nbsp;&euro;' }, { price: '49.90', currency: 'EUR' }],
+  [
+    { brand: 'NULL', size: 'N/A', sale_price: '30 EUR', sale_price_effective_date: '0000-00-00/0000-00-00' },
+    { brand: '', sizes: [], price: '30.00' },
+  ],
+])('reads the cells %j', async (fields, expected) => {
+  const [product] = await readContent(table([googleRow('a', fields)]), { baseUrl: 'https://base.example/' });
+  expect(product).toMatchObject({ ...expected, skip: undefined });
+});
+
 test('keeps quotes that a tab-separated feed did not escape', async () => {
   const [{ title }] = await readContent(
     table([googleRow('a', { title: 'T' })]).replace('\tT\t', '\t"Lake" shorts 5"\t'),
@@ -132,6 +163,8 @@ test.each([
   [{ price: '40.00' }, SKIP.noCurrency],
   [{ availability: 'discontinued' }, SKIP.soldOut],
   [{ availability: 'ask' }, SKIP.badAvailability],
+  [{ availability: '', available: 'false' }, SKIP.soldOut],
+  [{ stock_status: 'out of stock' }, SKIP.soldOut],
   [{ status: 'archived' }, SKIP.unpublished],
   [{ image_link: '' }, SKIP.noPicture],
 ])('says why %j is skipped', async (fields, reason) => {

@@ -1,6 +1,7 @@
 import { Parser } from 'htmlparser2';
 import { SKIP } from '../rules/skip';
 import { ShopError } from '../shop-error';
+import { webAddressOf } from './address';
 import { chunksOf, type FeedText, LONGEST_RECORD } from './document';
 import { jsonLdRows } from './layouts/json-ld';
 import type { FeedRow } from './row';
@@ -19,9 +20,12 @@ function blockRows(block: string): FeedRow[] {
   }
 }
 
+const gistOf = ({ title, price }: FeedRow): string => `${title} ${Number(price)}`;
+
 /** The products that a web page describes in JSON-LD. */
 export async function* pageRows(text: FeedText): AsyncGenerator<FeedRow> {
   const rows: FeedRow[] = [];
+  const told = new Set<string>();
   let block: string | undefined;
   let canonical: string | undefined;
   let sharedPicture: string | undefined;
@@ -35,7 +39,10 @@ export async function* pageRows(text: FeedText): AsyncGenerator<FeedRow> {
       if (block !== undefined) block += data;
     },
     onclosetag() {
-      for (const row of block ? blockRows(block) : []) rows.push(row);
+      const described = block ? blockRows(block) : [];
+      // A theme and a plugin often both describe the product.
+      for (const row of described) if (row.color ?? row.size ?? !told.has(gistOf(row))) rows.push(row);
+      for (const row of described) told.add(gistOf(row));
       block = undefined;
     },
   });
@@ -48,7 +55,7 @@ export async function* pageRows(text: FeedText): AsyncGenerator<FeedRow> {
   parser.end();
 
   const absolute = (link: string | undefined): string | undefined =>
-    (link && URL.parse(link, text.url?.href)?.href) || link;
+    (link && URL.parse(link, text.url?.href ?? webAddressOf(canonical ?? '')?.href)?.href) || link;
   // A reviews widget describes the product once more, without a price.
   const priced = rows.filter((row) => row.price);
   for (const row of priced.length > 0 ? priced : rows) {

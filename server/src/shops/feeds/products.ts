@@ -7,6 +7,7 @@ import { isSkip, SKIP, type Skip } from '../rules/skip';
 import { isAffirmative } from '../rules/stock';
 import { plainText } from '../rules/text';
 import { wearerOf } from '../rules/wearer';
+import { linkOf, pictureOf } from './links';
 import type { FeedRow } from './row';
 import { colorwaysOf, groupOf, splitBy, titleWithoutSize } from './variants';
 
@@ -62,8 +63,7 @@ function linkFault(link: string | undefined, url: URL | undefined): Skip | undef
 function sizeOf(row: FeedRow, context: ProductContext): Size {
   const priced = pricingOf(row, context, context.now);
   const pricing = isSkip(priced) ? undefined : priced;
-  const url =
-    (row.link && URL.parse(row.link.replace(/^www\./, 'https://www.'), context.baseUrl)) || undefined;
+  const url = row.link ? linkOf(row.link, context.baseUrl) : undefined;
   const inStock = row.availability ? isAffirmative(row.availability) : true;
   const faults: (Skip | false | undefined)[] = [
     row.skip,
@@ -135,7 +135,7 @@ function productOf(
     merchant: plainText(row.merchant, 200) || undefined,
     color: plainText(row.color, 100) || undefined,
     url: url?.href,
-    picture,
+    picture: picture && pictureOf(picture),
     ...pricing,
     ...(isSkip(garment) ? {} : garment),
     department: wearer === 'children' ? undefined : wearer,

@@ -60,7 +60,7 @@ async function* documentRows(text: FeedText, reading: Reading, depth = 0): Async
       if (depth < 2) yield* sitemapRows(text, reading, (page) => documentRows(page, reading, depth + 1));
     } else if (depth > 0) {
       yield* pageRows(text);
-    } else if (/^(html|head|body|script|meta|title|div)$/.test(root ?? '')) {
+    } else if (/^(html|head|body|script|meta|link|title|div)$/.test(root ?? '')) {
       yield* atLeastOne(
         pageRows(text),
         "This web page describes no product in JSON-LD. Give the address of the shop's feed.",

@@ -77,6 +77,18 @@ test.each(['coat', 'id:7'])('joins WooCommerce variations to a later parent name
   ]);
 });
 
+test('keeps a WooCommerce product apart from one whose SKU is its id', async () => {
+  const rows = [
+    { ID: '7', Type: 'variable', SKU: '100', Name: 'Shirt', Images: 'a.png', Published: '0' },
+    { ID: '8', Type: 'variation', Parent: '100', 'Regular price': '40' },
+    { ID: '100', Type: 'simple', Name: 'Coat', Images: 'b.png', 'Regular price': '90' },
+  ] as Record<string, string>[];
+  expect(await readContent(table(rows, ','), settings)).toMatchObject([
+    { title: 'Shirt', skip: { reason: SKIP.unpublished } },
+    { title: 'Coat', skip: undefined },
+  ]);
+});
+
 test.each([[[]], [['GTIN, UPC, EAN oder ISBN']]])(
   'reads a translated WooCommerce export with %j by its order',
   async (gtin) => {
@@ -259,6 +271,33 @@ test("follows a graph's references, and reads prices under numbered keys", async
   ];
   expect(await readContent(JSON.stringify({ '@graph': graph }))).toMatchObject([
     { picture: 'a.png', price: '70.00', wasPrice: '90.00', currency: 'EUR' },
+  ]);
+});
+
+const COAT = { '@type': 'Product', name: 'Coat', image: 'a.png' };
+const pageOf = (...blocks: object[]) =>
+  `<!doctype html><link rel="canonical" href="https://shop.example/coat">${blocks
+    .map((block) => `<script type="application/ld+json">${JSON.stringify(block)}</script>`)
+    .join('')}`;
+
+test.each([
+  [{ availability: 'OutOfStock', offers: [{ price: 90 }] }, { inStock: false }],
+  [{ lowPrice: 10, offers: [{ priceSpecification: { price: 90 } }] }, { price: '90.00' }],
+  [{ price: '', lowPrice: 90 }, { price: '90.00' }],
+  [{ priceSpecification: [{ price: 75, valueAddedTaxIncluded: false }, { price: 90 }] }, { price: '90.00' }],
+  [{ priceSpecification: [{ price: 120, priceType: 'MSRP' }, { price: 90 }] }, { price: '90.00' }],
+  [{ priceSpecification: { price: 90, priceType: 'ListPrice' } }, { price: '90.00', wasPrice: undefined }],
+  [[[{ price: 90, url: '/coat?v=1' }]], { url: 'https://shop.example/coat?v=1' }],
+])('reads the JSON-LD offers %j', async (offers, expected) =>
+  expect(await readContent(pageOf({ ...COAT, offers }))).toMatchObject([expected]),
+);
+
+test('makes one product of variants that name their group, and of a second description', async () => {
+  const offers = { price: 90 };
+  const variant = (size: string) => ({ '@type': 'Product', isVariantOf: { '@id': '#coat' }, size, offers });
+  const graph = [{ ...COAT, '@type': 'ProductGroup', '@id': '#coat' }, variant('S'), variant('M')];
+  expect(await readContent(pageOf({ '@graph': graph }, { ...COAT, offers }), settings)).toMatchObject([
+    { title: 'Coat', sizes: ['S', 'M'], skip: undefined },
   ]);
 });
 

@@ -72,6 +72,7 @@ export async function* tableRows(text: FeedText, flat: Layout): AsyncGenerator<F
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
+    ltrim: delimiter !== '\t',
     max_record_size: LONGEST_ROW,
   });
   async function* fromHeader(): AsyncGenerator<string> {

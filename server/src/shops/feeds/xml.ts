@@ -5,6 +5,7 @@ import { chunksOf, DEEPEST_NESTING, type FeedText, LONGEST_RECORD } from './docu
 import type { Cells } from './row';
 
 const GOOGLE_NAMESPACE = /^https?:\/\/base\.google\.com\/ns\/1\.0\/?$/;
+const ATOM_NAMESPACE = 'http://www.w3.org/2005/Atom';
 const STYLING = new RegExp(`^(${STYLING_TAGS})$`);
 
 /**
@@ -13,6 +14,7 @@ const STYLING = new RegExp(`^(${STYLING_TAGS})$`);
  */
 export async function* xmlRecords(text: FeedText, recordNames: readonly string[]): AsyncGenerator<Cells> {
   const googlePrefixes = new Set(['g']);
+  const atomPrefixes = new Set<string>();
   const finished: Cells[] = [];
   const open: { name: string; isGoogle: boolean; text: string }[] = [];
   let record: { depth: number; plain: Map<string, string>; google: Map<string, string> } | undefined;
@@ -35,12 +37,13 @@ export async function* xmlRecords(text: FeedText, recordNames: readonly string[]
     {
       onopentag(tag, attributes) {
         for (const [name, value] of Object.entries(attributes)) {
-          if (name.startsWith('xmlns:') && GOOGLE_NAMESPACE.test(value))
-            googlePrefixes.add(name.slice('xmlns:'.length));
+          if (!name.startsWith('xmlns:')) continue;
+          if (GOOGLE_NAMESPACE.test(value)) googlePrefixes.add(name.slice('xmlns:'.length));
+          if (value === ATOM_NAMESPACE) atomPrefixes.add(name.slice('xmlns:'.length));
         }
         const [prefix = '', local] = tag.split(':');
         const isGoogle = local !== undefined && googlePrefixes.has(prefix);
-        const name = squeeze(isGoogle ? local : tag);
+        const name = squeeze(local && (isGoogle || atomPrefixes.has(prefix)) ? local : tag);
         if (open.push({ name, isGoogle, text: '' }) > DEEPEST_NESTING)
           throw new ShopError(`The XML is nested more than ${DEEPEST_NESTING} deep.`);
         if (!record && recordNames.includes(name))

@@ -1,5 +1,6 @@
 import { SKIP, type Skip } from './skip';
 import { withoutExponent } from './spreadsheet';
+import { unescaped } from './text';
 
 export type DecimalMark = '.' | ',';
 
@@ -25,7 +26,7 @@ const SIGNS = new Map(Object.entries({
   '€': 'EUR', euro: 'EUR', '£': 'GBP', '₹': 'INR', '₩': 'KRW', '원': 'KRW', '円': 'JPY', '₺': 'TRY', tl: 'TRY', '₽': 'RUB', руб: 'RUB',
   '₴': 'UAH', грн: 'UAH', '₪': 'ILS', '₫': 'VND', '฿': 'THB', '₱': 'PHP', zł: 'PLN', kč: 'CZK', ft: 'HUF', lei: 'RON', rp: 'IDR',
   rm: 'MYR', r$: 'BRL', us$: 'USD', ca$: 'CAD', a$: 'AUD', au$: 'AUD', c$: 'CAD', nz$: 'NZD', hk$: 'HKD', s$: 'SGD', nt$: 'TWD', mx$: 'MXN',
-  euros: 'EUR', zl: 'PLN', лв: 'BGN', din: 'RSD', đ: 'VND', vnđ: 'VND', บาท: 'THB', 'e£': 'EGP', rmb: 'CNY', '৳': 'BDT', '₦': 'NGN', '₸': 'KZT', 's/': 'PEN', ksh: 'KES', kd: 'KWD',
+  euros: 'EUR', rur: 'RUB', zl: 'PLN', лв: 'BGN', din: 'RSD', đ: 'VND', vnđ: 'VND', บาท: 'THB', 'e£': 'EGP', rmb: 'CNY', '৳': 'BDT', '₦': 'NGN', '₸': 'KZT', 's/': 'PEN', ksh: 'KES', kd: 'KWD',
   رس: 'SAR', دإ: 'AED', جم: 'EGP', دك: 'KWD', r: '', р: '', $: '', '¥': '', '元': '', kr: '', rs: '', fr: '', '': '',
 }));
 
@@ -56,7 +57,7 @@ export function currencyOf(text: string | undefined): string | undefined {
 
 /** The mark before a price's last one or two digits, which can only be a decimal mark. */
 export const evidentDecimal = (text: string): DecimalMark | undefined =>
-  /\d([.,])\d{1,2}\D*$/.exec(text.slice(0, 60))?.[1] as DecimalMark | undefined;
+  /\d([.,])\d{1,2}\D*$/.exec(unescaped(text.slice(0, 60)))?.[1] as DecimalMark | undefined;
 
 const westernDigits = (text: string): string =>
   text
@@ -92,12 +93,12 @@ function readNumber(number: string, context: PriceContext): string | Skip {
   return `${digits || 0}.${role === 'decimal' ? fraction : 0}`;
 }
 
-const PRICE = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’ ]*\d)?)([.,/][-–])?(\D*)$/u;
+const PRICE = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’ ]*\d)?)([.,/:][-–])?(\D*)$/u;
 
 const CODE_WITH_SIGN = /^\p{Sc}?([A-Z]{3})\p{Sc}?$/u;
 
 export function parsePrice(text: string, context: PriceContext = {}): ParsedPrice | Skip {
-  const written = withoutExponent(westernDigits(text.length > 60 ? '' : text).trim(), 2);
+  const written = withoutExponent(westernDigits(text.length > 60 ? '' : unescaped(text)).trim(), 2);
   if (written === undefined) return { reason: SKIP.roundedPrice, value: text };
   const [, before = '', number, noCents, after = ''] = PRICE.exec(written) ?? [];
   const labels = [after, before].map((label) => label.replace(/[\s.'*]/g, '').replace(CODE_WITH_SIGN, '$1'));

@@ -4,6 +4,7 @@ import type { FeedRow } from '../feeds/row';
 import { currencyOf, type ParsedPrice, parsePrice, type PriceContext } from './price';
 import { isSkip, SKIP, type Skip } from './skip';
 import { withoutDaySerial } from './spreadsheet';
+import { isPlaceholder } from './text';
 
 export interface Pricing {
   price: string;
@@ -12,7 +13,7 @@ export interface Pricing {
   currency?: string;
 }
 
-const NONE = /^(-|n\/?a|null|none|nan|\p{Sc}|[a-z]{3})$/iu;
+const NO_AMOUNT = /^(\p{Sc}|[a-z]{2,3})$/iu;
 const IN_UTC = { zone: 'utc', locale: 'en' };
 const DAY_FORMATS = [
   'y/M/d',
@@ -99,7 +100,9 @@ export function pricingOf(row: FeedRow, feed: PriceContext, now: Date): Pricing 
   if (Number(amount) === 0) return { reason: SKIP.noPrice };
 
   const beside = (text: string | undefined): ParsedPrice | Skip =>
-    text && !NONE.test(text) ? parsePrice(text, { ...context, currency }) : { amount: '0', currency };
+    text && !isPlaceholder(text) && !NO_AMOUNT.test(text)
+      ? parsePrice(text, { ...context, currency })
+      : { amount: '0', currency };
   const sale = beside(row.salePrice);
   if (isSkip(sale)) return sale;
   if (sale.currency === currency && Number(sale.amount) > 0 && comparePrices(sale.amount, amount) < 0) {

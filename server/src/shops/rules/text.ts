@@ -4,9 +4,17 @@ import { decodeHTMLStrict } from 'entities';
 export const STYLING_TAGS = 'b|i|u|em|strong|span|font|small|mark|sub|sup|br|p|div|h[1-6]';
 const TAG = new RegExp(`</?(?:${STYLING_TAGS})(?:\\s[^<>]{0,300}|/)?>|<a\\s[^<>]{0,300}>|</a>`, 'gi');
 
-/** One line of storable text. Shops often write titles in HTML even outside HTML, and escape them twice. */
+/** Shops often write HTML's entities even outside HTML, and escape them twice. */
+export const unescaped = (value: string): string =>
+  value.includes('&') ? decodeHTMLStrict(value.replaceAll('&amp;', '&')) : value;
+
+/** What databases and people write for an empty cell. */
+export const isPlaceholder = (value: string): boolean =>
+  /^(-+|#?n\/a|null|none|nan|\\n|0000-00-00[0 :/-]*)$/i.test(value);
+
+/** One line of storable text. */
 export const plainText = (value: string | undefined, maxLength: number): string =>
-  decodeHTMLStrict(value?.replaceAll('&amp;', '&') ?? '')
+  unescaped(value ?? '')
     .replace(TAG, (tag) => (/^<\/?(br|p|div|h\d)/i.test(tag) ? ' ' : ''))
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()

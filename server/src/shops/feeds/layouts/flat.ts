@@ -1,25 +1,27 @@
 import { ShopError } from '../../shop-error';
 import { SKIP } from '../../rules/skip';
-import { plainText, squeeze } from '../../rules/text';
+import { isAffirmative } from '../../rules/stock';
+import { isPlaceholder, plainText, squeeze } from '../../rules/text';
 import { type FeedRow, type Field, FIELDS, firstOf, type Layout } from '../row';
 
-/** Best first: Google Merchant's names, Awin's, Partner-ads', then everyday ones. */
+/** Best first: Google Merchant's names, Awin's, Partner-ads', then everyday ones. A tracked link goes before any other. */
 const NAMES: Record<Field, string> = {
   id: 'id merchantproductid awproductid produktid productid offerid sku',
   groupId: 'itemgroupid parentproductid styleid groupid parentid',
   title: 'title productname produktnavn name producttitle',
   brand: 'brand brandname manufacturer vendor',
-  merchant: 'merchantname forhandler',
-  link: 'link awdeeplink merchantdeeplink vareurl producturl url deeplink',
+  merchant: 'merchantname metaadvertisername forhandler',
+  link: 'awdeeplink link merchantdeeplink vareurl producturl url deeplink',
   picture: 'imagelink merchantimageurl largeimage awimageurl billedurl imageurl image picture',
   price: 'price searchprice nypris regularprice pricevalue',
-  salePrice: 'saleprice salepricevalue',
+  salePrice: 'saleprice salepricevalue specialprice',
   wasPrice: 'productpriceold glpris priceold oldprice compareatprice wasprice',
   saleDates: 'salepriceeffectivedate',
-  saleStart: 'salestart',
-  saleEnd: 'saleend',
-  currency: 'currency pricecurrency currencycode',
-  availability: 'availability instock lagerantal stockstatus stockquantity inventory stock quantity',
+  saleStart: 'salestart specialfromdate',
+  saleEnd: 'saleend specialtodate',
+  currency: 'currency pricecurrency currencycode currencyid',
+  availability:
+    'availability instock lagerantal stockstatus isinstock available stockquantity inventory stock quantity qty',
   color: 'color colour',
   size: 'size fashionsize',
   gender: 'gender fashionsuitablefor',
@@ -50,8 +52,15 @@ export function flatLayout(mapping: Record<string, string> = {}): Layout {
     needs: Object.fromEntries([...essential, ...mapped]),
     rowsOf(cells) {
       const row: FeedRow = {};
-      for (const [field, names] of fields) row[field] = firstOf(cells, ...names);
-      if (cells.get('isforsale') === '0') row.availability = 'unavailable';
+      for (const [field, names] of fields) {
+        const value = firstOf(cells, ...names);
+        // As an availability, "N/A" could mean either, and is reported.
+        if (value && (field === 'availability' || !isPlaceholder(value))) row[field] = value;
+      }
+      // A product without a parent often has the parent 0.
+      if (row.groupId === '0') row.groupId = undefined;
+      if (cells.get('isforsale') === '0' || isAffirmative(cells.get('stockstatus') ?? '') === false)
+        row.availability = 'unavailable';
       if (/^(archived|draft|staging|hidden)$/i.test(firstOf(cells, 'status', 'visibility') ?? ''))
         row.skip = { reason: SKIP.unpublished };
       return [row];

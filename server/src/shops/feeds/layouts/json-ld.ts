@@ -5,7 +5,7 @@ type Node = Record<string, unknown>;
 export const isNode = (value: unknown): value is Node =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
-const nodesOf = (value: unknown): Node[] => [value].flat().filter(isNode);
+const nodesOf = (value: unknown): Node[] => [value].flat(2).filter(isNode);
 
 /** Any value may be a list, or a thing that carries it under one of `keys`. */
 function textOf(value: unknown, ...keys: string[]): string | undefined {
@@ -25,9 +25,10 @@ const gtinOf = (node: Node): string | undefined =>
 /** An AggregateOffer speaks for its offers only where they give no price. */
 const offersOf = (product: Node): Node[] =>
   nodesOf(product.offers).flatMap((offer) => {
-    const priced = nodesOf(offer.offers).filter((inner) => inner.price !== undefined);
+    const { priceCurrency, availability, url } = offer;
+    const priced = nodesOf(offer.offers).filter((inner) => textOf(inner.price) ?? inner.priceSpecification);
     return priced.length > 0
-      ? priced.map((inner) => ({ priceCurrency: offer.priceCurrency, ...inner }))
+      ? priced.map((inner) => ({ priceCurrency, availability, url, ...inner }))
       : [offer];
   });
 
@@ -35,18 +36,23 @@ const offersOf = (product: Node): Node[] =>
 const specificationsOf = (offer: Node): Node[] =>
   nodesOf(offer.priceSpecification).flatMap((given) => nodesOf('0' in given ? Object.values(given) : given));
 
+const isBeforeTax = (price: Node): boolean => String(price.valueAddedTaxIncluded) === 'false';
+
+const isFormer = (price: Node): boolean =>
+  /(ListPrice|StrikethroughPrice|SRP)$/.test(textOf(price.priceType) ?? '');
+
 function rowOf(product: Node, offer: Node): FeedRow {
-  const specifications = specificationsOf(offer).filter(
-    (price) => !price.validForMemberTier && !isA(price, /Delivery|Payment/),
-  );
-  const former = specifications.find((price) =>
-    /(ListPrice|StrikethroughPrice)$/.test(textOf(price.priceType) ?? ''),
-  );
-  const current = specifications.find((price) => price !== former);
+  const specifications = specificationsOf(offer)
+    .filter((price) => !price.validForMemberTier && !isA(price, /Delivery|Payment/))
+    .sort((a, b) => Number(isBeforeTax(a)) - Number(isBeforeTax(b)));
+  const former = specifications.find(isFormer);
+  const current = specifications.find((price) => !isFormer(price));
   const [item = {}] = nodesOf(offer.itemOffered);
   const [audience = {}] = nodesOf(product.audience);
   const id = textOf(product.sku ?? product.productID);
-  const price = textOf(offer.price ?? current?.price ?? offer.lowPrice);
+  const price = [offer.price, current?.price, offer.lowPrice, former?.price]
+    .map((each) => textOf(each))
+    .find(Boolean);
   return {
     id: textOf(offer.sku) ?? id,
     groupId:
@@ -64,7 +70,7 @@ function rowOf(product: Node, offer: Node): FeedRow {
     price,
     wasPrice: textOf(former?.price),
     decimal: '.',
-    currency: textOf(offer.priceCurrency ?? current?.priceCurrency),
+    currency: textOf(offer.priceCurrency ?? (current ?? former)?.priceCurrency),
     availability: textOf(offer.availability, '@id'),
     color: textOf(item.color ?? product.color),
     size: textOf(item.size ?? product.size, 'name'),
@@ -76,20 +82,17 @@ function rowOf(product: Node, offer: Node): FeedRow {
   };
 }
 
+const asVariant = (variant: Node, group: Node): Node => ({
+  ...group,
+  ...variant,
+  name: group.name ?? variant.name,
+  productGroupID: group.productGroupID ?? group['@id'] ?? group.name,
+  hasVariant: [],
+});
+
 function productRows(product: Node): FeedRow[] {
   const variants = nodesOf(product.hasVariant).filter((variant) => variant.offers);
-  if (variants.length > 0) {
-    const productGroupID = product.productGroupID ?? product['@id'] ?? product.name;
-    return variants.flatMap((variant) =>
-      productRows({
-        ...product,
-        ...variant,
-        name: product.name ?? variant.name,
-        productGroupID,
-        hasVariant: [],
-      }),
-    );
-  }
+  if (variants.length > 0) return variants.flatMap((variant) => productRows(asVariant(variant, product)));
   const offers = offersOf(product);
   if (offers.length === 0) return isA(product, /ProductGroup$/) ? [] : [rowOf(product, {})];
   return offers.map((offer) => rowOf(product, offer));
@@ -97,13 +100,15 @@ function productRows(product: Node): FeedRow[] {
 
 const DEEPEST_WRAPPING = 6;
 
-/** In a graph, a product may name its offers, picture and brand by `@id` alone. */
-function withReferences(product: Node, graph: readonly Node[]): Node {
+/** In a graph, a product may name its group, offers, picture and brand by `@id` alone. */
+function withReferences(given: Node, graph: readonly Node[]): Node {
   const resolved = (value: unknown): unknown =>
     (isNode(value) &&
       Object.keys(value).join() === '@id' &&
       graph.find((node) => node['@id'] === value['@id'])) ||
     value;
+  const [group] = nodesOf(resolved(given.isVariantOf));
+  const product = group ? asVariant(given, group) : given;
   const linked = ['offers', 'image', 'brand'].filter((key) => product[key]);
   return {
     ...product,

@@ -52,9 +52,11 @@ export const wooCommerceCsv: Layout = {
       productType: firstOf(cells, 'categories'),
       tags: firstOf(cells, 'tags'),
     };
-    if (!types.includes('variable')) return [product];
+    const byId = id && `id:${id}`;
+    // Its bare id could be another product's SKU.
+    if (!types.includes('variable')) return [{ ...product, groupId: product.title && byId }];
     // Variations name their parent by either.
-    return [sku, id && `id:${id}`].flatMap((groupId) =>
+    return [sku, byId].flatMap((groupId) =>
       groupId ? [{ ...product, groupId, isParent: true, availability: undefined }] : [],
     );
   },
