@@ -1,3 +1,4 @@
+import { normalize, sep } from 'node:path';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../db';
 import { EMBEDDER_ID } from '../vision/describe/types';
@@ -15,9 +16,11 @@ export const realShops = async (db: Db): Promise<Shop[]> =>
 
 export async function findShop(db: Db, wanted: string): Promise<Shop> {
   const known = await realShops(db);
-  const [shop, other] = known.filter(({ id, name, source }) =>
-    [id, name, source].some((text) => text.toLowerCase() === wanted.toLowerCase()),
+  const named = known.filter(({ id, name, source }) =>
+    [id, name, source, shownSource(source)].some((text) => text.toLowerCase() === wanted.toLowerCase()),
   );
+  const [shop, other] =
+    named.length > 0 ? named : known.filter(({ source }) => source.endsWith(sep + normalize(wanted)));
   if (!shop)
     throw new ShopError(
       `There is no shop "${wanted}". The shops are: ${known.map(({ name }) => name).join(', ') || 'none'}.`,

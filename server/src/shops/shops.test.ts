@@ -237,6 +237,8 @@ test('one product is compared across shops by GTIN, part number or picture, but 
   expect(await compare()).toEqual(['ByGtin 35.00', 'ByPart 36.00', 'ByPicture 37.00', 'Home 40.00 M']);
   await server.runTask(removeShopTask, { shop: 'bygtin' });
   expect(await compare()).toHaveLength(3);
+  await server.runTask(removeShopTask, { shop: './ByPart/feed.tsv' });
+  expect(await compare()).toHaveLength(2);
   await expect(user.call(compareProduct, { params: { id: 'nothing' } })).rejects.toMatchObject({
     status: 404,
   });
