@@ -1,4 +1,5 @@
-import { has, type Spotted } from './spotting';
+import { affirms } from './negation';
+import type { Spotted } from './spotting';
 
 export interface TypedWeather {
   tempC?: number;
@@ -39,8 +40,8 @@ function readTemperature({ text, spots }: Spotted, imperial: boolean): number | 
 
 export function readWeather(spotted: Spotted, imperial: boolean): TypedWeather | undefined {
   const tempC = readTemperature(spotted, imperial);
-  const feel = (['cold', 'hot'] as const).find((meaning) => has(spotted, meaning));
-  const sky = (['snow', 'rain'] as const).find((meaning) => has(spotted, meaning));
+  const feel = (['cold', 'hot'] as const).find((meaning) => affirms(spotted, meaning));
+  const sky = (['snow', 'rain'] as const).find((meaning) => affirms(spotted, meaning));
   return (tempC ?? feel ?? sky) === undefined ? undefined : { tempC, feel, sky };
 }
 
@@ -67,7 +68,7 @@ const CURRENCY_SIGNS: [RegExp, string[]][] = [
   [/฿|บาท/, ['THB']],
 ];
 const CODES = new Set(Intl.supportedValuesOf('currency'));
-const TEN_THOUSANDS = /^ ?[万萬만]/;
+const SCALE = /^ ?(?:([万萬만])|[千천]|(?:k|mil|ribu|rb)\b|тыс\p{L}*\.?)/u;
 const BUDGET_REACH = 12;
 
 function currencyBeside(before: string, after: string, own?: string | null): string | undefined {
@@ -84,8 +85,9 @@ export function readBudget(
 ): TypedBudget | undefined {
   for (const found of text.matchAll(/(\d{1,3}(?:[., ]\d{3})+|\d{1,9})(?:[.,](\d\d?))?(?!\d)/g)) {
     const [start, end] = [found.index, found.index + found[0].length];
-    const after = text.slice(end).replace(TEN_THOUSANDS, '');
-    const scale = TEN_THOUSANDS.test(text.slice(end)) ? 10_000 : 1;
+    const [scaled = '', tenThousands] = SCALE.exec(text.slice(end)) ?? [];
+    const after = text.slice(end + scaled.length);
+    const scale = tenThousands ? 10_000 : scaled ? 1000 : 1;
     const amount = Number(`${found[1]!.replace(/\D/g, '')}.${found[2] ?? 0}`) * scale;
     const code = /^ ?([a-z]{3})\b/.exec(after)?.[1]?.toUpperCase() ?? '';
     const isCode = CODES.has(code) && (message.includes(code) || ['USD', 'GBP', 'CHF', 'INR'].includes(code));
@@ -96,6 +98,8 @@ export function readBudget(
     );
     const isSomethingElse =
       /^ ?(°|:|[ap]m\b|uhr|h\b|cm)/.test(after) ||
+      // Hours or days, as in "von 10 bis 12".
+      (amount <= 31 && /\d\.? \p{L}+ \d/u.test(text)) ||
       spots.some(
         (s) => /^(degrees|month|inDays)/.test(s.meaning) && s.start <= end + 1 && s.end >= start - 1,
       );

@@ -1,6 +1,6 @@
-import { addDays, CalendarDate, weekdayOf } from '@outfit/contract';
+import { addDays, CalendarDate, consecutiveDates, weekdayOf } from '@outfit/contract';
 import { comparable, UNSPACED } from './lexicon';
-import { has, spotsOf, type Spotted } from './spotting';
+import { has, type Spot, spotsOf, type Spotted, unexplained } from './spotting';
 
 const SATURDAY = 6;
 
@@ -24,9 +24,12 @@ function writtenDate(spotted: Spotted, today: string): string | undefined {
     if (day) return comingDate(Number(value), Number(day), today);
   }
 
+  const ordinal = /\bon the (\d\d?)(?:st|nd|rd|th)\b(?! floor)/.exec(text)?.[1]?.padStart(2, '0');
+  if (ordinal) return consecutiveDates(today, 62).find((date) => date.endsWith(ordinal));
+
   // "7.30" is a time and "12.50" a price, so a date with dots needs its last one.
   const [, first, second] =
-    /(?<![\d.])(\d\d?)(?:\/|\. ?(?=\d\d?\.))(\d\d?)(?!\d)/.exec(text)?.map(Number) ?? [];
+    /(?<![\d.])(\d\d?)(?:\/|\. ?(?=\d\d?\.))(\d\d?)(?!\d)/.exec(unexplained(spotted))?.map(Number) ?? [];
   if (!first || !second) return undefined;
   const parts = new Intl.DateTimeFormat(lexicon.language).formatToParts().map(({ type }) => type);
   const readings = [comingDate(second, first, today), comingDate(first, second, today)];
@@ -48,10 +51,14 @@ export function readDay(spotted: Spotted, today: string): string | undefined {
   const [inDays] = spotsOf(spotted, 'inDays');
   if (inDays) return addDays(today, Number(inDays.value));
   if (has(spotted, 'dayAfter')) return addDays(today, 2);
-  if (has(spotted, 'tomorrow')) return addDays(today, 1);
+  const weekdays = spotsOf(spotted, 'weekday');
+  // After a weekday, "Morgen" is the morning.
+  const isTomorrow = ({ meaning, start }: Spot): boolean =>
+    meaning === 'tomorrow' && !weekdays.some((day) => day.start < start && day.end + 1 >= start);
+  if (spotted.spots.some(isTomorrow)) return addDays(today, 1);
 
   const nextWeek = has(spotted, 'nextWeek');
-  const [weekday] = spotsOf(spotted, 'weekday').map(({ value }) => Number(value));
+  const [weekday] = weekdays.map(({ value }) => Number(value));
   if (has(spotted, 'today') && (weekday ?? weekdayOf(today)) === weekdayOf(today)) return today;
   if (weekday !== undefined) return dateOfWeekday(weekday, today, nextWeek);
   if (has(spotted, 'weekend'))
@@ -59,7 +66,7 @@ export function readDay(spotted: Spotted, today: string): string | undefined {
   return nextWeek ? addDays(today, 7) : undefined;
 }
 
-const DAY_MEANING = /^(today|tomorrow|dayAfter|weekend|nextWeek|inDays|weekday)/;
+const DAY_MEANING = /^(today|tomorrow|dayAfter|weekend|nextWeek|inDays|weekday|month)/;
 
 /** The message as typed, less its day: the sentence model would otherwise match days rather than occasions. */
 export function withoutDay(message: string, { text, spots, lexicon }: Spotted): string {
@@ -68,7 +75,10 @@ export function withoutDay(message: string, { text, spots, lexicon }: Spotted): 
   );
   const namesDay = (word: string): boolean => {
     const plain = comparable(word, lexicon.language).replace(/\p{P}+$/u, '');
-    return dayWords.some((each) => plain === each || (each.length > 3 && plain.startsWith(each)));
+    return (
+      /^\d[\d./-]*(st|nd|rd|th)?$/.test(plain) ||
+      dayWords.some((each) => plain === each || (each.length > 3 && plain.startsWith(each)))
+    );
   };
   const cut = dayWords
     .filter((word) => UNSPACED.test(word))

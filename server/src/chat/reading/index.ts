@@ -4,9 +4,10 @@ import type { City } from '../../weather';
 import { readBudget, readWeather, type TypedBudget, type TypedWeather } from './amounts';
 import { readDay, withoutDay } from './day';
 import { type Change, CHANGES, UNSPACED } from './lexicon';
+import { affirms } from './negation';
 import { readPlace } from './place';
 import type { SentenceModel } from './sentences';
-import { has, spot, type Spotted } from './spotting';
+import { has, spot, type Spotted, unexplained } from './spotting';
 import { readWishes } from './wishes';
 
 const INTENTS = ['buy', 'goesWith', 'wear'] as const;
@@ -33,7 +34,7 @@ const STRICTEST_FIRST = [
 ] as const;
 
 const occasionsIn = (spotted: Spotted): Occasion[] =>
-  STRICTEST_FIRST.filter((meaning) => has(spotted, meaning)).map((named) =>
+  STRICTEST_FIRST.filter((meaning) => affirms(spotted, meaning)).map((named) =>
     named === 'dinner' ? 'date' : named,
   );
 
@@ -48,14 +49,26 @@ export const hasWishes = (wishes: Wishes): boolean =>
 const LEAST_CLOSENESS = 0.5;
 const CLEAR_LEAD = 0.08;
 
+/** "What do I wear on 14 March in Lisbon?" has no word left that is long enough to name an occasion. */
+function asksOnly(spotted: Spotted, { intent, city, budget }: Reading): boolean {
+  const words = unexplained(spotted).match(/[\p{L}\p{M}]{5,}|[\p{sc=Han}\p{sc=Hang}\p{sc=Kana}]{2,}/gu) ?? [];
+  return intent === 'wear' && words.length <= [city, budget].filter(Boolean).length;
+}
+
 /** What the sentence model makes of a message whose cue words do not say enough. */
-async function guess(message: string, reading: Reading, model: SentenceModel): Promise<Partial<Reading>> {
+async function guess(
+  message: string,
+  reading: Reading,
+  model: SentenceModel,
+  isBare: boolean,
+): Promise<Partial<Reading>> {
   const allowed = (label: string): boolean =>
     !reading.intent || label === 'wear' || Occasion.safeParse(label).success;
   // A message that is mostly the question scores high as a plain one, whatever else it says.
+  const headStart = isBare ? CLEAR_LEAD : -CLEAR_LEAD;
   const [[label, closeness] = ['unrelated', 0]] = Object.entries((await model.compare(message)) ?? {})
     .filter(([each]) => allowed(each))
-    .map(([each, cosine]): [string, number] => [each, each === 'wear' ? cosine - CLEAR_LEAD : cosine])
+    .map(([each, cosine]): [string, number] => [each, each === 'wear' ? cosine + headStart : cosine])
     .sort((a, b) => b[1] - a[1]);
   // A message that names a day is surely about some occasion.
   if (closeness < LEAST_CLOSENESS - (reading.date ? 0.12 : 0)) return {};
@@ -109,5 +122,7 @@ export async function readMessage(
   const gist = withoutDay(message, spotted).trim();
   if (occasion) return { ...reading, occasion: await confirm(occasionsIn(spotted), gist, model) };
   const saysEnough = isRefinement || intent === 'buy' || gist.length < (UNSPACED.test(gist) ? 2 : 5);
-  return saysEnough ? reading : { ...reading, ...(await guess(gist, reading, model)) };
+  return saysEnough
+    ? reading
+    : { ...reading, ...(await guess(gist, reading, model, asksOnly(spotted, reading))) };
 }

@@ -87,6 +87,7 @@ function calendarWords(language: Language, twoToFive: string[]): Entry[] {
   const format = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
     new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
   const [weekdays, dates] = [format({ weekday: 'long' }), format({ day: 'numeric', month: 'long' })];
+  const shortMonths = format({ month: 'short' });
   const upTo = (count: number, entry: (index: number) => Entry): Entry[] =>
     Array.from({ length: count }, (_, index) => entry(index));
   const monthIn = (month: number): string =>
@@ -110,6 +111,10 @@ function calendarWords(language: Language, twoToFive: string[]): Entry[] {
     // 1 January 2023 was a Sunday.
     ...upTo(7, (day) => [`weekday:${day}`, stemOf(weekdays.format(Date.UTC(2023, 0, 1 + day)), language)]),
     ...upTo(12, (month) => [`month:${month + 1}`, monthIn(month)]),
+    ...upTo(12, (month) => [
+      `month:${month + 1}`,
+      shortMonths.format(Date.UTC(2023, month)).replace(/\.?$/, '.'),
+    ]).filter(([, name]) => /^\p{LC}{3,}\.$/u.test(name)),
   ];
 }
 

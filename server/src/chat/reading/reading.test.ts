@@ -34,7 +34,16 @@ test.each([
   ['Mai đi phỏng vấn mặc gì?', 'interview', 1],
   ['My cousin is tying the knot this weekend', 'wedding', 3],
   ['Morgen spiele ich Basketball, was ziehe ich an?', 'sport', 1],
+  ['Montagmorgen habe ich ein Meeting', 'work', 5],
+  ['Wedding on Feb 14', 'wedding', 39],
+  ['a funeral on the 2nd', 'funeral', 27],
+  ['Party this Sat', 'party', 3],
+  ["It's not a wedding, it's a birthday party today", 'party', 0],
+  ['An informal dinner on Friday', 'date', 2],
+  ["I'm running errands tomorrow", 'everyday', 1],
   ['What should I wear tomorrow?', undefined, 1],
+  ['What should I wear on March 14?', undefined, 67],
+  ['¿Qué me pongo hoy?', undefined, 0],
   ['Que porter aujourd’hui ?', undefined, 0],
 ])('reads the occasion and day of %j', async (text, occasion, daysAhead) => {
   const { occasion: found, date } = await read(text);
@@ -56,6 +65,11 @@ test.each([
 
 test.each([
   ['It will be -5°C and snowing', { weather: { tempC: -5, sky: 'snow' } }],
+  ['20 degrees, no rain', { weather: { tempC: 20, sky: undefined } }],
+  ['Will it rain tomorrow?', { intent: 'wear', weather: undefined }],
+  ['wedding, under 1.5k dollars', { budget: { amount: 1500, currency: 'USD' } }],
+  ['Besprechung von 10 bis 12', { budget: undefined }],
+  ['a blouse with 3/4 sleeves', { date: undefined }],
   ['about 68 degrees', { weather: { tempC: 20 }, budget: undefined }],
   ['Es regnet bei 12 Grad', { weather: { tempC: 12, sky: 'rain' } }],
   ['الجو ٣٥ درجة', { weather: { tempC: 35 } }],
@@ -75,6 +89,24 @@ test.each([
   ["I can't afford those", { changes: ['cheaper'] }],
   ['What is the population of Peru?', { intent: undefined, occasion: undefined, changes: [] }],
 ])('reads %j', async (text, expected) => expect(await read(text)).toMatchObject(expected));
+
+test.each([
+  ['I want a red dress with no heels', ['dress'], ['heels']],
+  ['No heels with the dress', ['dress'], ['heels']],
+  ['Une robe rouge sans talons', ['dress'], ['heels']],
+  ['Красное платье без каблуков', ['dress'], ['heels']],
+  ['ヒールなしで赤いワンピースがいい', ['dress'], ['heels']],
+  ['Swap the heels for flats', ['flats'], ['heels']],
+  ['A dress with no sleeves', ['dress'], []],
+  ['Ein Kleid ohne Ärmel', ['dress'], []],
+  ['no heels, boots or sandals', [], ['heels', 'boots', 'sandals']],
+  ['no heels, boots please', ['boots'], ['heels']],
+  ['Heels are not an option', [], ['heels']],
+  ["I don't know what to wear with jeans", ['jeans'], []],
+  ['Не знаю что надеть с джинсами', ['jeans'], []],
+])('tells what %j asks for from what it rules out', async (text, wantTypes, avoidTypes) =>
+  expect((await read(text)).wishes).toMatchObject({ wantTypes, avoidTypes, avoidColors: [] }),
+);
 
 test.each(LANGUAGES)("understands the app's own ready-made messages in %s", async (language) => {
   const t = await translatorFor(language);

@@ -1,17 +1,8 @@
 import { CATEGORY_OF_TYPE, type Color, type GarmentType } from '@outfit/contract';
 import type { Wishes } from '../../outfits/composer/brief';
 import { classifyGarment } from '../../shops/rules/garment';
+import { ruledOut } from './negation';
 import { type Spot, spotsOf, type Spotted, unexplained } from './spotting';
-
-const NEGATION_REACH = 28;
-const CLAUSE_END = /[,.;!?،。、]| but /;
-
-function isNegated({ text, spots }: Spotted, { start, end }: Pick<Spot, 'start' | 'end'>): boolean {
-  return spots.some((other) => {
-    const between = text.slice(Math.min(end, other.end), Math.max(start, other.start));
-    return other.meaning === 'without' && between.length <= NEGATION_REACH && !CLAUSE_END.test(between);
-  });
-}
 
 /** Shops know more names for clothes than our own strings do: "pants", "trainers", "jumper". */
 function shopWords(spotted: Spotted): (Pick<Spot, 'start' | 'end'> & { value: string })[] {
@@ -37,9 +28,10 @@ export function readWishes(
     ? types
     : ours.filter(({ value }) => CATEGORY_OF_TYPE[value as GarmentType] !== 'accessory');
   const colors = spotsOf(spotted, 'color');
+  const unwanted = ruledOut(spotted, [...types, ...colors]);
   const pick = <Value>(spots: typeof types, negated: boolean): Value[] => [
     ...new Set(
-      spots.filter((each) => isNegated(spotted, each) === negated).map(({ value }) => value as Value),
+      spots.filter((each) => unwanted.includes(each) === negated).map(({ value }) => value as Value),
     ),
   ];
   return {
