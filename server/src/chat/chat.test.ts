@@ -13,6 +13,7 @@ import {
   listChatMessages,
   listChatThreads,
   localDate,
+  packTrip,
   putProfile,
   type RouteInput,
   sendChatMessage,
@@ -116,6 +117,8 @@ test("replies in the user's language, and takes the occasion from the day's plan
   ]);
   const { days } = await planner.call(suggestPlans, { body: { from: today, days: 2, ...BERLIN } });
   expect(days[1]).toMatchObject({ occasion: 'wedding', planId: plan.id, weather: { tempC: 17 } });
+  const trip = await planner.call(packTrip, { body: { from: today, days: 2 } });
+  expect(trip.days.map(({ occasion }) => occasion)).toEqual(['travel', 'wedding']);
 });
 
 test('follows up, remembering the occasion, the day and what was ruled out', async () => {

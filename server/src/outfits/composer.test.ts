@@ -148,6 +148,7 @@ test('a trip packs far fewer pieces than a week at home wears', async () => {
     days: daysOf(18),
     occasion: 'travel',
     seed: 0,
+    readOccasion: async () => undefined,
   });
   const worn = new Set(days.flatMap(({ look }) => look!.pieces.map(({ note }) => note)));
   expect(new Set(pieces.map(({ note }) => note))).toEqual(worn);

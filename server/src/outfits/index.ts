@@ -83,7 +83,7 @@ export function outfitsFeature(
           const days = consecutiveDates(body.from, body.days).map(outlook.day);
           return {
             place: outlook.place?.name ?? null,
-            ...(await packFor(closet, openStock(db), { ...body, days })),
+            ...(await packFor(closet, openStock(db), { ...body, days, readOccasion })),
           };
         },
         LIMITS,

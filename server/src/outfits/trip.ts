@@ -4,7 +4,7 @@ import type { Day } from './composer/brief';
 import type { Garment } from './composer/garment';
 import type { Stock } from './stock';
 import { type Outfit, suggestOutfit } from './suggest';
-import { mainPlan } from './week';
+import { mainPlan, occasionOf, type OccasionReader } from './week';
 
 /** What it costs to pack one more piece. */
 const ONE_MORE = -1.6;
@@ -12,10 +12,17 @@ const ONE_MORE = -1.6;
 const LOOKS_BEFORE_LAUNDRY = 7;
 const WEARS_OF_A_TOP = 2;
 
+interface Trip {
+  days: Day[];
+  occasion: Occasion;
+  seed: number;
+  readOccasion: OccasionReader;
+}
+
 export async function packFor(
   closet: Closet,
   stock: Stock,
-  { days, occasion: usual, seed }: { days: Day[]; occasion: Occasion; seed: number },
+  { days, occasion: usual, seed, readOccasion }: Trip,
 ): Promise<{ pieces: Piece[]; days: SuggestedDay[] }> {
   const packed = new Map<string, Garment>();
   const worn: Wearing[] = [];
@@ -47,7 +54,7 @@ export async function packFor(
 
   for (const day of days) {
     const planned = mainPlan(events, day.date);
-    const occasion = planned?.occasion ?? usual;
+    const occasion = planned ? await occasionOf(planned, closet, readOccasion) : usual;
     const outfit = planned?.look
       ? { garments: planned.garments, look: planned.look, reasons: [{ key: 'reasons.planned' }], missing: [] }
       : await dress(day, occasion, worn.slice(1 - LOOKS_BEFORE_LAUNDRY));
