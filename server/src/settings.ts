@@ -1,3 +1,5 @@
+import { createPrivateKey } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import envPaths from 'env-paths';
 import { z } from 'zod';
@@ -12,6 +14,23 @@ export function readSettings<Schema extends z.ZodType>(schema: Schema, env: Envi
   const problems = result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
   throw new Error(`A setting is wrong. ${problems.join('; ')}`);
 }
+
+/** A setting that names a file, and stands for what `read` makes of its text. */
+export const fileHolding = <Content>(
+  what: string,
+  read: (text: string) => Content,
+): z.ZodType<Content, string> =>
+  z.string().transform((path, context) => {
+    try {
+      return read(readFileSync(path, 'utf8'));
+    } catch (error) {
+      const { syscall, code } = error as NodeJS.ErrnoException;
+      context.addIssue(syscall ? `${path} cannot be read (${code})` : `${path} is not ${what}`);
+      return z.NEVER;
+    }
+  });
+
+export const privateKeyFile = fileHolding('a private key', createPrivateKey);
 
 const folder = z.string().transform((path) => resolve(path));
 

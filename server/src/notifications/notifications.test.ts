@@ -16,6 +16,7 @@ import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startPushServices } from '../../test/outside/push';
 import { startTestServer, type TestServer, type TestUser } from '../../test/support';
+import { openPush } from '../push';
 import type { Notify } from '.';
 import { secondTryJob } from './delivery';
 import { devicesOf } from './devices';
@@ -149,4 +150,10 @@ test('the app keeps the latest notice of each category until it is dismissed or 
 
 test('news for an account that has just been deleted is dropped', async () => {
   expect(await notify(randomUUID(), SCAN)).toBe('off');
+});
+
+test.each(['APNS_KEY_FILE', 'FCM_SERVICE_ACCOUNT_FILE'])('a wrong %s is refused by name', (name) => {
+  const opening = (path: string) => () => openPush({ ...push.env, [name]: path });
+  expect(opening('missing.p8')).toThrow(`${name}: missing.p8 cannot be read`);
+  expect(opening(import.meta.filename)).toThrow(`${name}: ${import.meta.filename} is not a`);
 });

@@ -1,15 +1,14 @@
-import { createPrivateKey } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import { type ClientHttp2Session, connect, type IncomingHttpHeaders } from 'node:http2';
 import { text } from 'node:stream/consumers';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
+import { privateKeyFile } from '../settings';
 import { renewed } from './renewed';
 import { type Push, PUSH_TIMEOUT_MS, type PushOutcome, type PushSender } from './types';
 
 export const ApnsSettings = z.object({
-  APNS_KEY_FILE: z.string(),
+  APNS_KEY_FILE: privateKeyFile,
   APNS_KEY_ID: z.string(),
   APPLE_TEAM_ID: z.string(),
   APPLE_BUNDLE_ID: z.string(),
@@ -28,13 +27,12 @@ function outcomeOf(status: number, reason: string): PushOutcome {
 }
 
 export function apnsSender(settings: z.output<typeof ApnsSettings>): PushSender {
-  const key = createPrivateKey(readFileSync(settings.APNS_KEY_FILE));
   const bearer = renewed(TOKEN_AGE_MS, () =>
     new SignJWT()
       .setProtectedHeader({ alg: 'ES256', kid: settings.APNS_KEY_ID })
       .setIssuer(settings.APPLE_TEAM_ID)
       .setIssuedAt()
-      .sign(key),
+      .sign(settings.APNS_KEY_FILE),
   );
   let connection: ClientHttp2Session | undefined;
 

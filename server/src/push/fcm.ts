@@ -1,20 +1,22 @@
 import { createPrivateKey } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
+import { fileHolding } from '../settings';
 import { renewed } from './renewed';
 import { type Push, PUSH_TIMEOUT_MS, type PushOutcome, type PushSender } from './types';
-
-export const FcmSettings = z.object({
-  FCM_SERVICE_ACCOUNT_FILE: z.string(),
-  FCM_URL: z.url().default('https://fcm.googleapis.com'),
-});
 
 const ServiceAccount = z.object({
   project_id: z.string(),
   client_email: z.string(),
-  private_key: z.string(),
+  private_key: z.string().transform((key) => createPrivateKey(key)),
   token_uri: z.url(),
+});
+
+export const FcmSettings = z.object({
+  FCM_SERVICE_ACCOUNT_FILE: fileHolding("a service account's JSON key", (text) =>
+    ServiceAccount.parse(JSON.parse(text)),
+  ),
+  FCM_URL: z.url().default('https://fcm.googleapis.com'),
 });
 
 const Refusal = z.object({
@@ -42,8 +44,7 @@ async function outcomeOf(response: Response): Promise<PushOutcome> {
 }
 
 export function fcmSender(settings: z.output<typeof FcmSettings>): PushSender {
-  const account = ServiceAccount.parse(JSON.parse(readFileSync(settings.FCM_SERVICE_ACCOUNT_FILE, 'utf8')));
-  const key = createPrivateKey(account.private_key);
+  const account = settings.FCM_SERVICE_ACCOUNT_FILE;
 
   const bearer = renewed(TOKEN_AGE_MS, async () => {
     const assertion = await new SignJWT({ scope: 'https://www.googleapis.com/auth/firebase.messaging' })
@@ -52,7 +53,7 @@ export function fcmSender(settings: z.output<typeof FcmSettings>): PushSender {
       .setAudience(account.token_uri)
       .setIssuedAt()
       .setExpirationTime('1h')
-      .sign(key);
+      .sign(account.private_key);
     const response = await fetch(account.token_uri, {
       method: 'POST',
       body: new URLSearchParams({ grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer', assertion }),

@@ -1,9 +1,7 @@
-import { createPrivateKey } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import type { Provider } from '@outfit/contract';
 import { type JWTPayload, SignJWT } from 'jose';
 import { z } from 'zod';
-import { type Environment, readSettings } from '../../settings';
+import { type Environment, privateKeyFile, readSettings } from '../../settings';
 import { openIdProvider, type OpenIdProvider } from './openid';
 
 export type Providers = Partial<Record<Provider, OpenIdProvider>>;
@@ -14,7 +12,7 @@ const AppleSettings = z.object({
   APPLE_BUNDLE_ID: z.string().optional(),
   APPLE_TEAM_ID: z.string(),
   APPLE_KEY_ID: z.string(),
-  APPLE_KEY_FILE: z.string(),
+  APPLE_KEY_FILE: privateKeyFile,
   APPLE_ISSUER: z.url().default('https://appleid.apple.com'),
 });
 
@@ -30,7 +28,6 @@ const GoogleSettings = z.object({
 const saysVerified = (claims: JWTPayload): boolean => String(claims.email_verified) === 'true';
 
 function apple(settings: z.output<typeof AppleSettings>): OpenIdProvider {
-  const key = createPrivateKey(readFileSync(settings.APPLE_KEY_FILE));
   return openIdProvider({
     issuers: [settings.APPLE_ISSUER],
     clientIds: [settings.APPLE_CLIENT_ID, ...(settings.APPLE_BUNDLE_ID ? [settings.APPLE_BUNDLE_ID] : [])],
@@ -43,7 +40,7 @@ function apple(settings: z.output<typeof AppleSettings>): OpenIdProvider {
         .setAudience(settings.APPLE_ISSUER)
         .setIssuedAt()
         .setExpirationTime('5m')
-        .sign(key),
+        .sign(settings.APPLE_KEY_FILE),
     vouchesForEmail: saysVerified,
     wantsRevocation: true,
   });
