@@ -18,6 +18,8 @@ const site = createServer(({ url = '' }, response) => {
   requested.push(url);
   if (url === '/private') response.writeHead(302, { location: '/accounts/login/' }).end();
   else if (url === '/forbidden') response.writeHead(403).end();
+  else if (url === '/old.webp') response.writeHead(200, { 'content-type': 'text/plain' }).end('RIFF\0');
+  else if (url === '/untyped') response.end(PAGES['/post']);
   else if (url === '/gone') response.writeHead(404).end();
   else
     response
@@ -40,8 +42,10 @@ afterAll(async () => {
 
 test.each([
   ['/photo.jpg', '/photo.jpg'],
+  ['/old.webp', 'RIFF\0'],
+  ['/untyped', '/look?a=1&b=2'],
   ['/post', '/look?a=1&b=2'],
-])('%s gives the picture at %s', async (path, picture) => {
+])('%s gives the picture %j', async (path, picture) => {
   expect(String(await pictureAtLink(web, origin + path))).toBe(picture);
 });
 

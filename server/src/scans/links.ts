@@ -51,8 +51,12 @@ async function download(web: Web, url: string | URL): Promise<WebReply<Buffer>> 
   return reply;
 }
 
-const isText = ({ headers }: WebReply<Buffer>): boolean =>
-  /^text\/|html|json/i.test(headers.get('content-type') ?? '');
+/** Older servers call WebP and AVIF plain text, but every picture has a zero among its first bytes. */
+function isText({ headers, body }: WebReply<Buffer>): boolean {
+  const start = body.toString('utf8', 0, 256);
+  if (start.includes('\0')) return false;
+  return /^\s*</.test(start) || /^text\/|html|json/i.test(headers.get('content-type') ?? '');
+}
 
 /** The bytes at a link to a picture, or of the main picture of a linked page. */
 export async function pictureAtLink(web: Web, link: string): Promise<Buffer> {
