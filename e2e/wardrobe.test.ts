@@ -90,6 +90,8 @@ test('search, wear figures, and a deletion made offline that says what it affect
   await seeText(page, /1 look will change\s+2 plans will change/);
   await press(page, 'Delete');
   await seeText(page, 'Nothing found');
+  // The tab bar must answer while the message with Undo still shows.
+  await openTab(page, 'Wardrobe');
   await press(page, 'Undo');
   await press(page, 'Select');
   await tick(page, 'White shirt');

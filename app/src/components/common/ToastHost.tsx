@@ -19,19 +19,16 @@ const useToast = createToastHook(View, View);
 const hosts = createSignal<string[]>([]);
 
 // At the foot: clear of the tab bar with the add button above it, and of a screen's footer.
-const MARGINS = { top: space.xl, bottom: 144 };
+const OFFSETS = { top: space.xl, bottom: 144 };
 
 function ToastCard({ message, action, placement }: Toast & Required<Props>): ReactElement {
   const styles = useStyles();
   const width = Math.min(useWindowDimensions().width - 2 * space.edge, 480);
   const insets = useSafeAreaInsets();
   // The library keeps clear of the system's bars everywhere but on Android.
-  const margin = MARGINS[placement] + (Platform.OS === 'android' ? insets[placement] : 0);
+  const offset = OFFSETS[placement] + (Platform.OS === 'android' ? insets[placement] : 0);
   return (
-    <View
-      role="alert"
-      style={[styles.card, placement === 'top' ? { marginTop: margin } : { marginBottom: margin }, { width }]}
-    >
+    <View role="alert" style={[styles.card, { [placement]: offset, start: -width / 2, width }]}>
       <Text variant="label" color="onInverse" style={styles.message}>
         {message}
       </Text>
@@ -81,6 +78,8 @@ export function ToastHost({ placement }: Props): ReactElement | null {
 
 const useStyles = themedStyles((colors) => ({
   card: {
+    // With a margin instead, the library's wrapper would grow over the tab bar and swallow its taps.
+    position: 'absolute',
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
