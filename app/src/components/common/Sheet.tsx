@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -36,7 +36,30 @@ interface Props {
 const DISMISS_DISTANCE = 100;
 const DISMISS_VELOCITY = 900;
 
-function OpenSheet({ title, onClose, height, scroll = true, footer, children }: Props): ReactElement {
+/** Starts where `offsetRef` says that it was left. */
+function ScrolledBody({
+  offsetRef,
+  children,
+}: {
+  offsetRef: RefObject<number>;
+  children: ReactNode;
+}): ReactElement {
+  const list = useRef<ScrollView>(null);
+  return (
+    <ScrollView
+      ref={list}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useStyles().content}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => (offsetRef.current = nativeEvent.contentOffset.y)}
+      onLayout={() => list.current?.scrollTo({ y: offsetRef.current, animated: false })}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+function OpenSheet({ title, onClose, height, footer, children }: Omit<Props, 'scroll'>): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const window = useWindowDimensions();
@@ -99,13 +122,7 @@ function OpenSheet({ title, onClose, height, scroll = true, footer, children }: 
                   <IconButton icon="close" label={t('common.close')} onPress={onClose} />
                 </View>
               </GestureDetector>
-              {scroll ? (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                  {children}
-                </ScrollView>
-              ) : (
-                <View style={styles.fill}>{children}</View>
-              )}
+              {children}
               {footer ? <View style={styles.footer}>{footer}</View> : null}
             </Animated.View>
           </KeyboardAvoidingView>
@@ -119,13 +136,24 @@ function OpenSheet({ title, onClose, height, scroll = true, footer, children }: 
 
 /**
  * Open while it is rendered: a bottom sheet on phones, a centred dialog on wide windows.
- * It steps aside while another screen covers its own, and is there again afterwards.
+ * It steps aside while another screen covers its own, and is there again afterwards, scrolled as it was.
  */
-export function Sheet(props: Props): ReactElement | null {
+export function Sheet({ scroll = true, children, ...props }: Props): ReactElement | null {
+  const styles = useStyles();
   const focused = useIsFocused();
+  const offsetRef = useRef(0);
   // Meanwhile it holds its place in the browser's history.
   useEffect(() => (focused ? undefined : onBackButton(() => false)), [focused]);
-  return focused ? <OpenSheet {...props} /> : null;
+  if (!focused) return null;
+  return (
+    <OpenSheet {...props}>
+      {scroll ? (
+        <ScrolledBody offsetRef={offsetRef}>{children}</ScrolledBody>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+    </OpenSheet>
+  );
 }
 
 const useStyles = themedStyles((colors) => ({
