@@ -165,6 +165,7 @@ test.each([
   [{ availability: 'ask' }, SKIP.badAvailability],
   [{ availability: '', available: 'false' }, SKIP.soldOut],
   [{ stock_status: 'out of stock' }, SKIP.soldOut],
+  [{ is_for_sale: '0.0' }, SKIP.soldOut],
   [{ status: 'archived' }, SKIP.unpublished],
   [{ image_link: '' }, SKIP.noPicture],
 ])('says why %j is skipped', async (fields, reason) => {

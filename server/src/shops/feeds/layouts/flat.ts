@@ -59,7 +59,7 @@ export function flatLayout(mapping: Record<string, string> = {}): Layout {
       }
       // A product without a parent often has the parent 0.
       if (row.groupId === '0') row.groupId = undefined;
-      if (cells.get('isforsale') === '0' || isAffirmative(cells.get('stockstatus') ?? '') === false)
+      if (['isforsale', 'stockstatus'].some((name) => isAffirmative(cells.get(name) ?? '') === false))
         row.availability = 'unavailable';
       if (/^(archived|draft|staging|hidden)$/i.test(firstOf(cells, 'status', 'visibility') ?? ''))
         row.skip = { reason: SKIP.unpublished };
