@@ -86,7 +86,7 @@ export function AddClothesScreen({ navigation, route }: ScreenProps<'AddClothes'
     >
       <View style={styles.status}>
         <Text variant="label" color="muted" role="status">
-          {working ? status : t('wardrobe.reviewHint')}
+          {working ? status : candidates.length > 0 && t('wardrobe.reviewHint')}
         </Text>
         {working && (
           <View

@@ -6,6 +6,7 @@ import { Field } from '../common/Field';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 import { Sheet } from '../common/Sheet';
+import { EmptyState } from '../common/States';
 
 export interface Choice<Value> {
   value: Value;
@@ -85,6 +86,7 @@ export function ChoiceSheet<Value extends string | null>({
         keyExtractor={({ value }) => String(value)}
         renderItem={({ item }) => row(item)}
         keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={<EmptyState icon="magnify" title={t('wardrobe.nothingFound')} />}
         contentContainerStyle={styles.list}
       />
     </Sheet>
