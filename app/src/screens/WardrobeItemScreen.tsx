@@ -69,7 +69,7 @@ function ItemEditor({ item }: { item: WardrobeItem }): ReactElement {
         <GarmentPicture garment={item} />
       </View>
       {item.status === 'owned' && <WearFigures item={item} />}
-      <ItemFields form={form}>
+      <ItemFields form={form} pattern={item.pattern}>
         {offer && (
           <OfferRow offer={offer} onPress={() => navigation.navigate('ItemDetail', { offer, category })} />
         )}

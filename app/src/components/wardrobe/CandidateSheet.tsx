@@ -2,13 +2,12 @@ import { defaultTraits } from '@outfit/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { garmentName } from '../../store/records';
 import { space } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { Field } from '../common/Field';
 import { Sheet } from '../common/Sheet';
 import { GarmentPicture } from './GarmentPicture';
-import { TagChoices, type Tags } from './TagFields';
+import { ColorChoices, KindChoices, nameAfter, type Tags } from './TagFields';
 import type { Candidate } from './useClothesIntake';
 
 interface Props {
@@ -22,12 +21,8 @@ export function CandidateSheet({ candidate, onChange, onClose }: Props): ReactEl
   const { item } = candidate;
   const change = (changes: Partial<Candidate['item']>): void =>
     onChange({ ...candidate, item: { ...item, ...changes }, wanted: true, doubt: undefined });
-
-  function retag(tags: Tags): void {
-    // A name that the user has not touched follows the tags.
-    const name = item.name === garmentName(item) ? garmentName({ ...item, ...tags }) : item.name;
-    change({ ...tags, name, ...defaultTraits(tags.category, tags.type) });
-  }
+  const retag = (tags: Tags): void =>
+    change({ ...tags, name: nameAfter(item, tags), ...defaultTraits(tags.category, tags.type) });
 
   return (
     <Sheet
@@ -49,7 +44,8 @@ export function CandidateSheet({ candidate, onChange, onClose }: Props): ReactEl
           />
         </View>
       </View>
-      <TagChoices tags={item} onChange={retag} />
+      <KindChoices tags={item} onChange={retag} />
+      <ColorChoices tags={item} onChange={retag} />
     </Sheet>
   );
 }

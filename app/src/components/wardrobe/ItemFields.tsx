@@ -9,17 +9,18 @@ import { Labelled, Segments } from '../common/Choices';
 import { FormField } from '../common/FormField';
 import { Pill, PillGroup } from '../common/Pill';
 import type { ItemFormInput, ItemFormOutput } from './itemFormValues';
-import { TagFields, type Tags } from './TagFields';
+import { nameAfter, TagFields, type Tags } from './TagFields';
 
 const LEVELS = [1, 2, 3, 4, 5];
 
 interface Props {
   form: UseFormReturn<ItemFormInput, unknown, ItemFormOutput>;
+  pattern: WardrobeItem['pattern'];
   /** Shown after the name and status, which are what people change most. */
   children: ReactNode;
 }
 
-export function ItemFields({ form: { control, setValue }, children }: Props): ReactElement {
+export function ItemFields({ form: { control, setValue }, pattern, children }: Props): ReactElement {
   const { t } = useTranslation();
   const values = useWatch({ control }) as ItemFormInput;
   const seasons = values.seasons ?? [];
@@ -30,7 +31,11 @@ export function ItemFields({ form: { control, setValue }, children }: Props): Re
   }
 
   const retag = (tags: Tags): void =>
-    change(tags.type === values.type ? tags : { ...tags, ...defaultTraits(tags.category, tags.type) });
+    change({
+      ...tags,
+      name: nameAfter({ ...values, pattern }, tags),
+      ...(tags.type !== values.type && defaultTraits(tags.category, tags.type)),
+    });
   const toggleSeason = (season: Season): void =>
     change({ seasons: Season.options.filter((each) => (each === season) !== seasons.includes(each)) });
 

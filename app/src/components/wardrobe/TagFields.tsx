@@ -10,10 +10,11 @@ import {
 } from '@outfit/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { garmentName } from '../../store/records';
+import { Button } from '../common/Button';
 import { Choices } from '../common/Choices';
 import { Row } from '../common/Row';
 import { Sheet } from '../common/Sheet';
-import { Button } from '../common/Button';
 
 export type Tags = Pick<WardrobeItem, 'category' | 'type' | 'color'>;
 
@@ -22,10 +23,12 @@ interface Props {
   onChange(tags: Tags): void;
 }
 
-export function TagChoices({ tags, onChange }: Props): ReactElement {
-  const { t, i18n } = useTranslation();
-  const { category, type, color } = tags;
-  const named = (key: string): string => capitalise(t(key), i18n.language);
+/** A name that the user has not touched follows the tags. */
+export const nameAfter = (item: Tags & Pick<WardrobeItem, 'name' | 'pattern'>, tags: Tags): string =>
+  item.name === garmentName(item) ? garmentName({ ...item, ...tags }) : item.name;
+
+export function KindChoices({ tags: { category, type, color }, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
   return (
     <>
       <Choices
@@ -39,26 +42,32 @@ export function TagChoices({ tags, onChange }: Props): ReactElement {
         label={t('wardrobe.type')}
         options={TYPES_BY_CATEGORY[category]}
         value={type}
-        nameOf={(each) => named(`garments.type.${each}`)}
+        nameOf={(each) => garmentName({ category, type: each })}
         onChange={(each) => onChange({ category, type: each, color })}
       />
-      <Choices
-        label={t('wardrobe.color')}
-        options={COLORS}
-        value={color as Color}
-        nameOf={(each) => named(`garments.color.${each}`)}
-        swatchOf={(each) => COLOR_SWATCHES[each]}
-        onChange={(each) => onChange({ category, type, color: each })}
-      />
     </>
+  );
+}
+
+export function ColorChoices({ tags: { category, type, color }, onChange }: Props): ReactElement {
+  const { t, i18n } = useTranslation();
+  return (
+    <Choices
+      label={t('wardrobe.color')}
+      options={COLORS}
+      value={color as Color}
+      nameOf={(each) => capitalise(t(`garments.color.${each}`), i18n.language)}
+      swatchOf={(each) => COLOR_SWATCHES[each]}
+      onChange={(each) => onChange({ category, type, color: each })}
+    />
   );
 }
 
 /** Rows that show the tags, and open their choices in a sheet. */
 export function TagFields({ tags, onChange }: Props): ReactElement {
   const { t, i18n } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
+  const [open, setOpen] = useState<'kind' | 'color'>();
+  const close = (): void => setOpen(undefined);
   const kind = [
     t(`garments.category.${tags.category}`),
     tags.type && capitalise(t(`garments.type.${tags.type}`), i18n.language),
@@ -70,22 +79,26 @@ export function TagFields({ tags, onChange }: Props): ReactElement {
         icon="hanger"
         title={t('wardrobe.category')}
         detail={[...new Set(kind)].filter(Boolean).join(' · ')}
-        onPress={() => setOpen(true)}
+        onPress={() => setOpen('kind')}
       />
       <Row
         icon="palette-outline"
         title={t('wardrobe.color')}
         detail={tags.color && color}
-        onPress={() => setOpen(true)}
+        onPress={() => setOpen('color')}
       />
       {open && (
         <Sheet
           title={t('common.edit')}
-          height={0.85}
+          height={open === 'kind' ? 0.7 : undefined}
           onClose={close}
           footer={<Button label={t('common.done')} onPress={close} />}
         >
-          <TagChoices tags={tags} onChange={onChange} />
+          {open === 'kind' ? (
+            <KindChoices tags={tags} onChange={onChange} />
+          ) : (
+            <ColorChoices tags={tags} onChange={onChange} />
+          )}
         </Sheet>
       )}
     </>
