@@ -1,3 +1,5 @@
+import { stat } from 'node:fs/promises';
+import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { openTestPlatform } from '../../test/support';
@@ -33,6 +35,11 @@ test('commits are flushed to disk', async () => {
     sql`select current_setting('fsync') as fsync, current_setting('synchronous_commit') as commit`,
   );
   expect(rows).toEqual([{ fsync: 'on', commit: 'on' }]);
+});
+
+test("the embedded database is closed to the machine's other users", async ({ skip }) => {
+  skip(!platform.database.embedded || process.platform === 'win32');
+  expect((await stat(join(platform.settings.DATA_DIR, 'database'))).mode & 0o777).toBe(0o700);
 });
 
 test('a filtered vector search goes on until it has enough', async () => {
