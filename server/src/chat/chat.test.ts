@@ -173,6 +173,11 @@ test('the planner offers the missing piece and leaves it out of the look', async
   expect(day!.missing).toMatchObject([{ category: 'shoes', offer: { sample: true } }]);
 });
 
+test('takes a piece with a price for something to buy', async () => {
+  const { finds, stylebookId } = await threadOf(user)('show me sneakers under 100 dollars');
+  expect([finds[0]?.category, stylebookId]).toEqual(['shoes', null]);
+});
+
 test('finds a named piece to buy, and asks when it does not understand', async () => {
   const { finds } = await threadOf(user)('Where can I buy a blazer?');
   expect(finds.map(({ offer }) => offer.title).join()).toMatch(/blazer/i);

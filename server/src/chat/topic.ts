@@ -63,7 +63,10 @@ export function nextTopic(old: Topic | undefined, reading: Reading, imageId?: st
   const movesOn = (date && date !== base.date) || city;
   const wantsOther = changes.includes('another') && !refinesOtherwise(reading);
   const namesOtherPiece = intent !== undefined && wishes.wantTypes.length > 0 && intent !== 'buy';
-  const buysPiece = intent === 'buy' && (wishes.wantTypes.length > 0 || imageId || base.imageId);
+  // "Black boots under 100" asks for boots, and not for a whole look at that price.
+  const pricesPiece = !intent && !occasion && !date && budget && wishes.wantTypes.length > 0;
+  const buysPiece =
+    pricesPiece || (intent === 'buy' && (wishes.wantTypes.length > 0 || imageId || base.imageId));
   return {
     ...base,
     goal: buysPiece ? 'buy' : intent || occasion ? 'look' : base.goal,
