@@ -65,7 +65,7 @@ function ItemEditor({ item }: { item: WardrobeItem }): ReactElement {
       actions={<IconButton icon="trash-can-outline" label={t('common.delete')} onPress={remove} />}
       footer={<Button label={t('common.save')} onPress={save} />}
     >
-      <View style={[styles.picture, offer && styles.fromShop]}>
+      <View style={styles.picture}>
         <GarmentPicture garment={item} />
       </View>
       {item.status === 'owned' && <WearFigures item={item} />}
@@ -92,5 +92,4 @@ export function WardrobeItemScreen({ route }: ScreenProps<'WardrobeItem'>): Reac
 
 const useStyles = themedStyles((colors) => ({
   picture: { height: 250, padding: space.edge, borderRadius: radius.tile, backgroundColor: colors.backdrop },
-  fromShop: { backgroundColor: colors.productBackdrop },
 }));

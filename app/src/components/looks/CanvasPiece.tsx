@@ -5,10 +5,10 @@ import Animated, { type SharedValue, useAnimatedStyle, useDerivedValue } from 'r
 import { radius, space, themedStyles } from '../../styles/theme';
 import { Icon } from '../common/Icon';
 import { Touch } from '../common/Touch';
-import { GarmentPicture } from '../wardrobe/GarmentPicture';
+import { blendOf, GarmentPicture } from '../wardrobe/GarmentPicture';
 import { CANVAS_RATIO } from './layout';
 import { type DraftPiece, pieceKey } from './lookDraft';
-import { blendOf, type ShownPiece } from './shownPieces';
+import type { ShownPiece } from './shownPieces';
 import type { PlacedPiece } from './useCanvasGesture';
 
 interface Props {

@@ -87,13 +87,8 @@ export function LookCanvas({
 
 const useStyles = themedStyles((colors) => ({
   stage: { flex: 1, marginHorizontal: space.edge, alignItems: 'center', justifyContent: 'center' },
-  canvas: {
-    position: 'absolute',
-    borderRadius: radius.tile,
-    overflow: 'hidden',
-    backgroundColor: colors.backdrop,
-  },
-  surface: { flex: 1, justifyContent: 'center' },
+  canvas: { position: 'absolute', borderRadius: radius.tile, overflow: 'hidden' },
+  surface: { flex: 1, justifyContent: 'center', backgroundColor: colors.backdrop },
   waiting: { opacity: 0.6, pointerEvents: 'none' },
   hint: { padding: space.xl },
 }));

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { radius, themedStyles } from '../../styles/theme';
 import { DirectionView } from '../common/DirectionView';
-import { GarmentPicture } from '../wardrobe/GarmentPicture';
+import { blendOf, GarmentPicture } from '../wardrobe/GarmentPicture';
 import { CANVAS_RATIO } from './layout';
-import { blendOf, useShownPieces } from './shownPieces';
+import { useShownPieces } from './shownPieces';
 
 interface Props {
   pieces: readonly Piece[] | undefined;

@@ -2,8 +2,8 @@ import { CATEGORIES } from '@outfit/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { space, themedStyles } from '../../styles/theme';
-import { GarmentPicture } from '../wardrobe/GarmentPicture';
-import { blendOf, type ShownPiece } from './shownPieces';
+import { blendOf, GarmentPicture } from '../wardrobe/GarmentPicture';
+import type { ShownPiece } from './shownPieces';
 
 const PLACES = 4;
 
@@ -33,6 +33,6 @@ export function PieceRow({ pieces }: { pieces: ShownPiece[] }): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   row: { height: 64, flexDirection: 'row', marginEnd: space.sm, backgroundColor: colors.backdrop },
-  piece: { paddingHorizontal: 2 },
+  piece: { maxWidth: 88, paddingHorizontal: 2 },
   small: { paddingVertical: space.sm },
 }));

@@ -1,6 +1,5 @@
 import type { Category, Piece, Placement, WardrobeItem } from '@outfit/contract';
 import { useMemo } from 'react';
-import type { ViewStyle } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { type SavedLook, selectItemsById } from '../../store/records/selectors';
 import { layOut, withinCanvas } from './layout';
@@ -8,7 +7,7 @@ import { layOut, withinCanvas } from './layout';
 /** A piece together with what it stands for. */
 export interface ShownPiece<Source extends Piece = Piece> extends Pick<
   WardrobeItem,
-  'name' | 'type' | 'imageUrl' | 'color'
+  'name' | 'type' | 'imageUrl' | 'color' | 'offer'
 > {
   piece: Source;
   category: Category;
@@ -33,6 +32,7 @@ export function showPieces<Source extends Piece>(
           type: item.type,
           color: item.color,
           imageUrl: item.imageUrl,
+          offer: item.offer,
         },
       ];
     if (piece.wardrobeItemId && !piece.offer) return [];
@@ -43,6 +43,7 @@ export function showPieces<Source extends Piece>(
         category: piece.category ?? 'accessory',
         color: '',
         imageUrl: piece.offer?.imageUrl,
+        offer: piece.offer,
       },
     ];
   });
@@ -65,10 +66,6 @@ export const pieceOfItem = ({ id, category }: WardrobeItem): Piece => ({
   category,
   note: '',
 });
-
-/** Shops shoot on white, which vanishes when multiplied with the ground behind it. */
-export const blendOf = ({ item, piece }: ShownPiece): ViewStyle | undefined =>
-  (item ?? piece).offer ? { mixBlendMode: 'multiply' } : undefined;
 
 export const pieceNames = (pieces: ShownPiece[]): string => pieces.map(({ name }) => name).join(', ');
 

@@ -33,7 +33,7 @@ export const ItemTile = memo(function ItemTile({
       aria-checked={selected}
       onPress={() => onPress(item.id)}
       onLongPress={onLongPress && (() => onLongPress(item.id))}
-      style={[styles.tile, item.offer && styles.fromShop, selected && styles.selected]}
+      style={[styles.tile, selected && styles.selected]}
     >
       <GarmentPicture garment={item} />
       {state ? (
@@ -55,7 +55,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.backdrop,
     backgroundColor: colors.backdrop,
   },
-  fromShop: { backgroundColor: colors.productBackdrop },
   selected: { borderColor: colors.accent },
   state: {
     position: 'absolute',
