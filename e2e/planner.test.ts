@@ -140,7 +140,7 @@ test('Fill my week keeps what is planned, and a trip gives a list that stays tic
   await press(page, 'Fill my week');
   await seeText(page, 'Already planned');
   await press(page, 'Save to planner');
-  await plansOn(page, localDate()).waitFor();
+  await page.getByTestId('plan').first().waitFor();
   await expect.poll(async () => (await recordsOnServer(app, user, 'plans')).length).toBeGreaterThan(1);
   expect((await recordsOnServer(app, user, 'plans')).filter(({ date }) => date === planned.date)).toEqual([
     planned,

@@ -138,7 +138,7 @@ test.skipIf(!photos)('photos of clothes become a wardrobe, and then a planned we
   await press(page, 'Fill my week');
   await page.getByTestId(`suggestion-${localDate()}`).getByRole('img').first().waitFor();
   await press(page, 'Save to planner');
-  await page.getByTestId(`day-${localDate()}`).getByTestId('plan').waitFor();
+  await page.getByTestId('plan').first().waitFor();
 
   const items = await recordsOnServer(app, user, 'wardrobe');
   expect(items.map(({ category }) => category)).toEqual(expect.arrayContaining(['top', 'bottom']));

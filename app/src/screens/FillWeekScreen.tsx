@@ -5,8 +5,10 @@ import { IconButton } from '../components/common/IconButton';
 import { Pill } from '../components/common/Pill';
 import { Screen } from '../components/common/Screen';
 import { EmptyState, ErrorState, LoadingState } from '../components/common/States';
+import { firstWeekday } from '../components/planner/firstWeekday';
 import { MissingPieces, SuggestedDayCard } from '../components/planner/SuggestedDayCard';
 import { useSuggestedWeek } from '../components/planner/useSuggestedWeek';
+import { firstInFullestWeek } from '../components/planner/weeks';
 import { useAddClothes } from '../components/wardrobe/useAddClothes';
 import { formatDay } from '../i18n/format';
 import type { ScreenProps } from '../navigation/types';
@@ -26,7 +28,11 @@ function SuggestedWeek({
 
   function save(): void {
     dispatch(editWithUndo(plansForDays(store.getState(), wanted), t('planner.saved')));
-    navigation.popTo('Home', { screen: 'Planner', params: { date: wanted[0]?.date ?? from } });
+    const date = firstInFullestWeek(
+      wanted.map((day) => day.date),
+      firstWeekday(),
+    );
+    navigation.popTo('Home', { screen: 'Planner', params: { date } });
   }
 
   return (

@@ -37,6 +37,7 @@ export function PlannerScreen(): ReactElement {
   const plans = useAppSelector(selectPlans);
   const date = useRoute<RouteProp<TabParams, 'Planner'>>().params?.date ?? today;
   const [weekly, setWeekly] = useState(true);
+  const [tapped, setTapped] = useState<string>();
   const [openPlanId, setOpenPlanId] = useState<string>();
   useSyncOnFocus();
 
@@ -45,6 +46,11 @@ export function PlannerScreen(): ReactElement {
   const showsToday = weekly ? week.includes(today) : monthOf(date) === monthOf(today);
   const openPlan = plans.find(({ id }) => id === openPlanId);
   const show = (shown: string | undefined): void => tab.setParams({ date: shown });
+
+  function tap(day: string): void {
+    setTapped(day);
+    show(day);
+  }
 
   function step(direction: number): void {
     if (!weekly) return show(addMonths(date, direction));
@@ -86,11 +92,11 @@ export function PlannerScreen(): ReactElement {
       <DayList
         key={weekly ? date : 'month'}
         days={weekly ? week : [date]}
-        startAt={weekly ? date : undefined}
+        startAt={weekly ? date : tapped}
         {...{ today, forecast }}
         onPressPlan={setOpenPlanId}
       >
-        {!weekly && <MonthGrid month={date} today={today} chosen={date} onChoose={show} />}
+        {!weekly && <MonthGrid month={date} today={today} chosen={date} onChoose={tap} />}
       </DayList>
       <View style={styles.foot}>
         <Button

@@ -6,7 +6,7 @@ import { DayRow } from './DayRow';
 
 interface Props {
   days: string[];
-  /** The day to bring into view at first, where not all fit. */
+  /** The day to bring into view, where not all fit. */
   startAt?: string;
   today: string;
   forecast: Map<string, Weather>;
@@ -17,11 +17,11 @@ interface Props {
 
 export function DayList({ days, startAt, today, forecast, onPressPlan, children }: Props): ReactElement {
   const list = useRef<ScrollView>(null);
-  const started = useRef(false);
+  const broughtIntoView = useRef<string>(undefined);
 
   function bringIntoView({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (started.current || layout.height === 0) return;
-    started.current = true;
+    if (broughtIntoView.current === startAt || layout.height === 0) return;
+    broughtIntoView.current = startAt;
     list.current?.scrollTo({ y: layout.y, animated: false });
   }
 

@@ -1,12 +1,21 @@
+import { consecutiveDates } from '@outfit/contract';
 import ICAL from 'ical.js';
 import { calendarFile } from './calendarFile';
-import { addMonths, weekOf, weeksOfMonth } from './weeks';
+import { addMonths, firstInFullestWeek, weekOf, weeksOfMonth } from './weeks';
 
 test('a week starts on the day that the region says', () => {
   expect([0, 1, 6].map((firstWeekday) => weekOf('2027-01-03', firstWeekday)[0])).toEqual([
     '2027-01-03',
     '2026-12-28',
     '2027-01-02',
+  ]);
+});
+
+test('a week that is filled on Sunday shows from Monday, unless weeks start on Sunday', () => {
+  const dates = consecutiveDates('2027-01-03', 7);
+  expect([1, 0].map((firstWeekday) => firstInFullestWeek(dates, firstWeekday))).toEqual([
+    '2027-01-04',
+    '2027-01-03',
   ]);
 });
 

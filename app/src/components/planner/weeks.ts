@@ -4,6 +4,12 @@ import { addDays, consecutiveDates, daysBetween, weekdayOf } from '@outfit/contr
 export const weekOf = (date: string, firstWeekday: number): string[] =>
   consecutiveDates(addDays(date, -((weekdayOf(date) - firstWeekday + 7) % 7)), 7);
 
+/** The first of these dates, which are in order, in the week that holds most of them. */
+export function firstInFullestWeek(dates: string[], firstWeekday: number): string | undefined {
+  const middle = dates[Math.floor((dates.length - 1) / 2)];
+  return middle && weekOf(middle, firstWeekday).find((date) => dates.includes(date));
+}
+
 export const monthOf = (date: string): string => date.slice(0, 7);
 
 /** The first day of the month that lies so many months away. */
