@@ -33,6 +33,8 @@ interface Props {
   children: ReactNode;
 }
 
+/** In a low window a fixed share would show next to nothing, so the sheet takes what there is. */
+const LEAST_FIXED_HEIGHT = 500;
 const DISMISS_DISTANCE = 100;
 const DISMISS_VELOCITY = 900;
 
@@ -110,7 +112,10 @@ function OpenSheet({ title, onClose, height, footer, children }: Omit<Props, 'sc
               style={[
                 styles.sheet,
                 wide && styles.dialog,
-                { paddingBottom: insets.bottom, height: height && height * window.height },
+                {
+                  paddingBottom: insets.bottom,
+                  height: height && Math.max(LEAST_FIXED_HEIGHT, height * window.height),
+                },
                 slide,
               ]}
             >

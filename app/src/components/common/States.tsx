@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { errorKey } from '../../services/api';
 import { radius, space, themedStyles, useColors } from '../../styles/theme';
 import { Button } from './Button';
@@ -15,13 +15,19 @@ interface Props {
   children?: ReactNode;
 }
 
+/** A lower window needs its room for the words and buttons. */
+const ICON_FROM_HEIGHT = 640;
+
 export function EmptyState({ icon, title, message, children }: Props): ReactElement {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   return (
     <View style={styles.state}>
-      <View style={styles.icon}>
-        <Icon name={icon} size={36} color="onAccent" />
-      </View>
+      {height >= ICON_FROM_HEIGHT && (
+        <View style={styles.icon}>
+          <Icon name={icon} size={36} color="onAccent" />
+        </View>
+      )}
       <Text variant="heading" centered>
         {title}
       </Text>

@@ -29,7 +29,7 @@ function ToastCard({ message, action, placement }: Toast & Required<Props>): Rea
   const offset = OFFSETS[placement] + (Platform.OS === 'android' ? insets[placement] : 0);
   return (
     <View role="alert" style={[styles.card, { [placement]: offset, start: -width / 2, width }]}>
-      <Text variant="label" color="onInverse" style={styles.message}>
+      <Text variant="label" color="onInverse" style={styles.message} onPress={() => currentToast.set(null)}>
         {message}
       </Text>
       {action && (

@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: space.md },
   look: { width: '44%', maxWidth: 220 },
   words: { flex: 1, gap: space.xs },
-  actions: { marginTop: 'auto', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  actions: { marginTop: 'auto', flexDirection: 'row', flexWrap: 'wrap', marginEnd: -space.md },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { radius, space, themedStyles } from '../../styles/theme';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -15,6 +15,8 @@ interface Props<Value> {
   onPress(value: Value): void;
 }
 
+const NARROW_BELOW = 360;
+
 /** Answers that are easier to recognise from a picture than from a word. */
 export function ChoiceTiles<Value extends string>({
   options,
@@ -25,6 +27,7 @@ export function ChoiceTiles<Value extends string>({
   onPress,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  const narrow = useWindowDimensions().width < NARROW_BELOW;
   const multiple = Array.isArray(selected);
   return (
     <View style={styles.grid}>
@@ -40,7 +43,7 @@ export function ChoiceTiles<Value extends string>({
               style={[styles.tile, on && styles.on]}
             >
               {picture(value)}
-              <Text variant="label" centered>
+              <Text variant={narrow ? 'caption' : 'label'} centered style={styles.name}>
                 {label(value)}
               </Text>
               {on && (
@@ -70,6 +73,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.tile,
     backgroundColor: colors.tile,
   },
+  name: { maxWidth: '100%' },
   on: { borderColor: colors.accent },
   tick: {
     position: 'absolute',

@@ -64,7 +64,7 @@ export function OffersSheet({ item, photo, matching, ownedAlikeId, onClose }: Pr
 
   if (refining)
     return (
-      <Sheet title={t('offers.refine')} height={HEIGHT} onClose={() => setRefining(false)}>
+      <Sheet title={t('offers.refine')} onClose={() => setRefining(false)}>
         <RefineForm
           refinement={refinement}
           currency={cheapestOffer(item.offers, currency)?.currency ?? currency}

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectWardrobe } from '../../store/records';
+import { ADD_BUTTON_CLEARANCE } from '../common/AddButton';
 import { Button } from '../common/Button';
 import type { Selection } from '../common/Selection';
 import { EmptyState } from '../common/States';
@@ -23,19 +25,21 @@ export function ClothesShelf({ query, selection: { active, ids, toggle } }: Shel
 
   if (items.length === 0) {
     return (
-      <EmptyState icon="hanger" title={t('scan.first')} message={t('wardrobe.emptyHint')}>
-        <Button
-          icon="image-multiple-outline"
-          label={t('wardrobe.addClothes')}
-          onPress={() => addClothes('library')}
-        />
-        <Button
-          kind="secondary"
-          icon="camera-outline"
-          label={t('tabs.scan')}
-          onPress={() => navigation.navigate('Home', { screen: 'Scan' })}
-        />
-      </EmptyState>
+      <ScrollView contentContainerStyle={styles.empty}>
+        <EmptyState icon="hanger" title={t('scan.first')} message={t('wardrobe.emptyHint')}>
+          <Button
+            icon="image-multiple-outline"
+            label={t('wardrobe.addClothes')}
+            onPress={() => addClothes('library')}
+          />
+          <Button
+            kind="secondary"
+            icon="camera-outline"
+            label={t('tabs.scan')}
+            onPress={() => navigation.navigate('Home', { screen: 'Scan' })}
+          />
+        </EmptyState>
+      </ScrollView>
     );
   }
   return (
@@ -48,3 +52,5 @@ export function ClothesShelf({ query, selection: { active, ids, toggle } }: Shel
     />
   );
 }
+
+const styles = StyleSheet.create({ empty: { flexGrow: 1, paddingBottom: ADD_BUTTON_CLEARANCE } });
