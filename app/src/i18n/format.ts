@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 import { currentLanguage } from '.';
 
 /** The app's language with the device's region, so that English in Britain puts the day first. */
-function formatLocale(): string {
+export function formatLocale(): string {
   const language = currentLanguage();
   const regional = getLocales().find(({ languageCode }) => languageCode === language)?.regionCode;
   return regional ? `${language}-${regional}` : language;

@@ -17,7 +17,10 @@ export function Field({ label, hideLabel, error, style, onFocus, onBlur, ...prop
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const { lineHeight: _lineHeight, ...font } = useTextStyle('body');
-  const textAlign = useRightToLeft() ? 'right' : 'left';
+  const rightToLeft = useRightToLeft();
+  // Browsers take an empty box as left to right, and would put the hint's closing mark at its start.
+  const placeholder =
+    rightToLeft && props.placeholder ? `\u2067${props.placeholder}\u2069` : props.placeholder;
   return (
     <View style={styles.field}>
       {!hideLabel && (
@@ -28,6 +31,7 @@ export function Field({ label, hideLabel, error, style, onFocus, onBlur, ...prop
       <TextInput
         {...props}
         aria-label={label}
+        placeholder={placeholder}
         placeholderTextColor={colors.muted}
         onFocus={(event) => {
           setFocused(true);
@@ -39,7 +43,7 @@ export function Field({ label, hideLabel, error, style, onFocus, onBlur, ...prop
         }}
         style={[
           font,
-          { textAlign },
+          { textAlign: rightToLeft ? 'right' : 'left' },
           styles.input,
           focused && styles.focused,
           Boolean(error) && styles.invalid,
