@@ -1,4 +1,4 @@
-import { type ChatMessage, listChatMessages } from '@outfit/contract';
+import { type ChatMessage, listChatMessages, type Stylebook } from '@outfit/contract';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Conversation } from '../components/chat/Conversation';
@@ -12,11 +12,13 @@ import { confirm, showError } from '../services/prompts';
 import { ask, deleteThread } from '../store/chatActions';
 import { messagesLoaded, selectMessages, selectThreads } from '../store/chatSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectStylebooksById } from '../store/records';
 import { useRequest } from '../utils/useRequest';
 
-function followUpsTo(last?: ChatMessage): string[] {
-  if (last?.stylebookId) return ['chat.another', 'chat.warmer', 'chat.cheaper'];
-  return last?.finds.length ? ['chat.another', 'chat.cheaper'] : [];
+function followUpsTo(last?: ChatMessage, stylebook?: Stylebook): string[] {
+  if (!last?.stylebookId) return last?.finds.length ? ['chat.another', 'chat.cheaper'] : [];
+  const costsMoney = stylebook?.looks.some(({ pieces }) => pieces.some(({ offer }) => offer));
+  return ['chat.another', 'chat.warmer', ...(costsMoney ? ['chat.cheaper'] : [])];
 }
 
 export function ChatThreadScreen({ route, navigation }: ScreenProps<'ChatThread'>): ReactElement {
@@ -25,6 +27,8 @@ export function ChatThreadScreen({ route, navigation }: ScreenProps<'ChatThread'
   const dispatch = useAppDispatch();
   const messages = useAppSelector((state) => selectMessages(state, id));
   const title = useAppSelector((state) => selectThreads(state)?.find((thread) => thread.id === id)?.title);
+  const last = messages?.at(-1);
+  const stylebook = useAppSelector(selectStylebooksById).get(last?.stylebookId ?? '');
   const waiting = messages?.some(({ status }) => status === 'sending');
   const { error, reload } = useRequest(
     useCallback(
@@ -49,6 +53,7 @@ export function ChatThreadScreen({ route, navigation }: ScreenProps<'ChatThread'
     <Screen
       back
       title={title || t('chat.photo')}
+      titleLines={1}
       actions={
         <IconButton
           icon="trash-can-outline"
@@ -60,7 +65,7 @@ export function ChatThreadScreen({ route, navigation }: ScreenProps<'ChatThread'
       footer={
         <MessageBox
           draftKey={id}
-          prompts={followUpsTo(messages?.at(-1))}
+          prompts={followUpsTo(last, stylebook)}
           waiting={waiting}
           onSend={(text, photo) => void dispatch(ask(id, text, photo))}
         />

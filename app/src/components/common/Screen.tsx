@@ -10,6 +10,7 @@ import { Text } from './Text';
 
 interface Props {
   title?: string;
+  titleLines?: number;
   /** Shows the back arrow; a function replaces going back. */
   back?: boolean | (() => void);
   /** Icon buttons at the title's end. */
@@ -23,7 +24,16 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen({ title, back, actions, scroll, wide, footer, children }: Props): ReactElement {
+export function Screen({
+  title,
+  titleLines = 2,
+  back,
+  actions,
+  scroll,
+  wide,
+  footer,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -52,7 +62,7 @@ export function Screen({ title, back, actions, scroll, wide, footer, children }:
             <Text
               variant={back ? 'heading' : 'title'}
               role={title ? 'heading' : 'none'}
-              numberOfLines={2}
+              numberOfLines={titleLines}
               style={styles.fill}
             >
               {title}
