@@ -14,8 +14,8 @@ export async function keepPicture(path: string): Promise<string> {
     picture = await request<Blob>({ url: path, responseType: 'blob' });
     // As a file it knows its path and its age.
     const file = new File([picture], path, { type: picture.type });
-    // A full disk costs the offline copy, not the picture on screen.
-    await set(path, file, kept).catch(() => undefined);
+    // Not awaited: a slow or full disk must not hold back the picture on screen.
+    set(path, file, kept).catch(() => undefined);
   }
   const address = addresses.get(path) ?? URL.createObjectURL(picture);
   addresses.set(path, address);

@@ -8,6 +8,8 @@ import { type Message, openSubject } from './subjects';
 import { system } from './system';
 
 const REMEMBERED = 100;
+/** The server makes a scan's notice a moment after its results. */
+const NOTICE_LAG_MS = 3000;
 
 /** What waits in the app because no notification could carry it. */
 export const waitingMessages = createSignal<Message[]>([]);
@@ -62,22 +64,29 @@ export async function openInbox(userId: string): Promise<Inbox> {
     }
   }
 
+  async function fetchNotices(): Promise<void> {
+    ({ notices } = await call(listNotices, {}));
+    publish();
+  }
+
+  let fetchSoon: ReturnType<typeof setTimeout> | undefined;
   const stopWatching = seenKeys.subscribe(() => {
     storage.write({ [storageKey]: seenKeys.get() }).catch(() => undefined);
     publish();
+    // Dismisses the notice of a scan just seen before the app is put away, or other devices would show it.
+    clearTimeout(fetchSoon);
+    fetchSoon = setTimeout(() => fetchNotices().catch(() => undefined), NOTICE_LAG_MS);
   });
 
   return {
-    async fetchNotices() {
-      ({ notices } = await call(listNotices, {}));
-      publish();
-    },
+    fetchNotices,
     show(dueReminders, prefs) {
       [reminders, wanted] = [dueReminders, prefs];
       publish();
     },
     close() {
       stopWatching();
+      clearTimeout(fetchSoon);
       waitingMessages.set([]);
     },
   };
