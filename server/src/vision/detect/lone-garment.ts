@@ -9,7 +9,7 @@ import { heatmapOf, maskOf, regionsOf } from './regions';
 export const FULL_MASK: Mask = { width: 1, height: 1, data: Uint8Array.of(255) };
 
 /** Keeps either model from vetoing the other. The parser has seen few lone garments, and is too sure of them. */
-const DOUBT = { parser: 0.3, matcher: 0.001 };
+const DOUBT = { parser: 1.5, matcher: 0.001 };
 
 /** The one item in a close-up of something that nobody wears. The parser and the matching model both vote on its category. */
 export function loneGarmentOf(parsing: Parsing, opinion: Record<Category, number>, roughBox: Box): Piece {

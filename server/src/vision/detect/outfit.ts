@@ -1,9 +1,19 @@
-import type { Box } from '@outfit/contract';
+import type { Category } from '@outfit/contract';
 import type { FoundItem } from '../types';
-import { enclosing, overlap } from './boxes';
+import { overlap } from './boxes';
 import type { Parsing } from './networks';
 import { categoryOf, ITEM_PARTS, type Part } from './parts';
-import { heatmapOf, maskOf, regionsOf, type Heatmap, type Region } from './regions';
+import {
+  boxOf,
+  EDGE_LEVEL,
+  heatmapOf,
+  maskOf,
+  massOf,
+  regionsOf,
+  type Heatmap,
+  type Region,
+} from './regions';
+import { separate } from './separate';
 
 export type Piece = Omit<FoundItem, 'person'>;
 
@@ -14,15 +24,15 @@ const LEAST_CONFIDENCE = { accessory: 0.25, other: 0.2 };
 const CLEAR_LEAD = 0.5;
 /** A region this much smaller than its item's main one is a speck. */
 const SPECK = 0.025;
-/** Straps, chains and frames are thinner than a cell, so they never reach the level of cloth. */
-const EDGE_LEVEL = { cloth: 0.45, thin: 0.28 };
+/** One this much less sure is other cloth that looks alike, such as a denim jacket above jeans. */
+const FAINT = 0.65;
+const THIN: Category[] = ['shoes', 'bag', 'accessory'];
 /** Worn on either wrist or ear, where one box round both would hold mostly other things. */
 const SCATTERED: Part[] = ['wristwear', 'trinket'];
 /** Small and in one piece, so a region far from the main one is something else. */
 const COMPACT: Part[] = ['glasses', 'hat', 'necklace', 'tie'];
 
-const massOf = ({ values }: Heatmap): number => values.reduce((sum, value) => sum + value, 0);
-const boxOf = (regions: Region[]): Box => enclosing(regions.map((region) => region.box));
+const sureness = ({ mass, cells }: Region): number => Math.min(1, mass / cells);
 
 function ruledOut(parsing: Parsing): Part[] {
   const { presence } = parsing;
@@ -38,19 +48,9 @@ function ruledOut(parsing: Parsing): Part[] {
   return ITEM_PARTS.filter((part) => presence[part] < LEAST_PRESENCE || losesToRival(part));
 }
 
-/** A skirt or shorts and the leggings under them, when a bottom is plainly both. */
-function layersOf(bottom: Heatmap, hemmed: Float32Array): Heatmap[] {
-  const weighted = (weight: (chance: number) => number): Heatmap => ({
-    ...bottom,
-    values: bottom.values.map((value, cell) => value * weight(hemmed[cell]!)),
-  });
-  const plainly = [weighted((chance) => Number(chance > 0.8)), weighted((chance) => Number(chance < 0.2))];
-  if (plainly.some((layer) => massOf(layer) <= 0.15 * massOf(bottom))) return [bottom];
-  return [weighted((chance) => chance), weighted((chance) => 1 - chance)];
-}
-
 function belongs(region: Region, main: Region, part: Part): boolean {
   if (SCATTERED.includes(part)) return region === main;
+  if (!THIN.includes(categoryOf(part)) && sureness(region) < FAINT * sureness(main)) return false;
   const both = boxOf([region, main]);
   const isFar = both.w > 2 * (main.box.w + region.box.w) || both.h > 2 * (main.box.h + region.box.h);
   return region.mass > SPECK * main.mass && !(isFar && COMPACT.includes(part));
@@ -58,7 +58,7 @@ function belongs(region: Region, main: Region, part: Part): boolean {
 
 function pieceOf(heatmap: Heatmap, part: Part, presence: number): Piece[] {
   const category = categoryOf(part);
-  const level = category === 'bag' || category === 'accessory' ? EDGE_LEVEL.thin : EDGE_LEVEL.cloth;
+  const level = THIN.includes(category) ? EDGE_LEVEL.thin : EDGE_LEVEL.cloth;
   const above = (least: number): Region[] =>
     regionsOf(heatmap, least).filter((region, _, all) => belongs(region, all[0]!, part));
   const [core] = above(EDGE_LEVEL.cloth);
@@ -67,8 +67,7 @@ function pieceOf(heatmap: Heatmap, part: Part, presence: number): Piece[] {
   const box = boxOf(above(level));
   // A box that barely moves with the level is more often right.
   const steadiness = (overlap(box, boxOf(above(level / 2))) + overlap(box, boxOf(above(level + 0.25)))) / 2;
-  const confidence =
-    presence * Math.min(1, core.mass / core.cells) * steadiness ** (category === 'accessory' ? 1 : 0.3);
+  const confidence = presence * sureness(core) * steadiness ** (category === 'accessory' ? 1 : 0.3);
   const least = category === 'accessory' ? LEAST_CONFIDENCE.accessory : LEAST_CONFIDENCE.other;
   return confidence < least ? [] : [{ category, box, confidence, mask: maskOf(heatmap, box) }];
 }
@@ -76,12 +75,12 @@ function pieceOf(heatmap: Heatmap, part: Part, presence: number): Piece[] {
 /** The items that one person wears. */
 export function outfitOf(parsing: Parsing): Piece[] {
   const absent = ruledOut(parsing);
-  const pieces = ITEM_PARTS.filter((part) => !absent.includes(part)).flatMap((part) => {
-    const heatmap = heatmapOf(parsing, [part], absent);
-    const layers = part === 'bottom' ? layersOf(heatmap, parsing.hemmed) : [heatmap];
-    // What shows under a skirt is as often tights, which are not an item.
-    return layers.flatMap((layer, depth) => pieceOf(layer, part, parsing.presence[part] / 2 ** depth));
-  });
+  const pieces = ITEM_PARTS.filter((part) => !absent.includes(part)).flatMap((part) =>
+    // What shows under a skirt is as often tights, and a second bag something else in the hand.
+    separate(heatmapOf(parsing, [part], absent), part, parsing).flatMap((heatmap, rank) =>
+      pieceOf(heatmap, part, parsing.presence[part] / 2 ** rank),
+    ),
+  );
   const isRepeat = (piece: Piece): boolean =>
     pieces.some(
       (other) =>

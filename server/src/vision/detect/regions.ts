@@ -1,7 +1,7 @@
 import type { Box } from '@outfit/contract';
 import type { Mask } from '../types';
 import type { Grid } from './backbone';
-import { between, outOf } from './boxes';
+import { between, enclosing, outOf } from './boxes';
 import type { Parsing } from './networks';
 import { PARTS, type Part } from './parts';
 
@@ -18,6 +18,12 @@ export interface Region {
   /** The sum of its cells' values. */
   mass: number;
 }
+
+/** Straps, chains and frames are thinner than a cell, so they never reach the level of cloth. */
+export const EDGE_LEVEL = { cloth: 0.45, thin: 0.28 };
+
+export const massOf = ({ values }: Heatmap): number => values.reduce((sum, value) => sum + value, 0);
+export const boxOf = (regions: Region[]): Box => enclosing(regions.map((region) => region.box));
 
 /** The chance of `parts` in each cell, once the `ruledOut` parts have given their share to all the others. */
 export function heatmapOf(
