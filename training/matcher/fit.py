@@ -19,7 +19,7 @@ from torch.nn import functional as F
 WIDTH, REGISTERS, EMBEDDING_SIZE = 768, 7, 256
 LOGIT_SCALE = 117.0
 """SigLIP's own."""
-TYPE_DECAY = 2e-4
+TYPE_DECAY, CATEGORY_DECAY = 2e-4, 1e-4
 WHITENING = 0.35
 COLOR_UNITS_PER_LOGIT = 1.5
 
@@ -71,25 +71,30 @@ def zero_shot(prompts: Tensor, scale: float = LOGIT_SCALE) -> Layer:
     return scale * prompts, torch.zeros(len(prompts))
 
 
-def fit_types(features: Features) -> Layer:
-    """Corrects the prompts, but only among the types that are labelled: the rest keep what SigLIP knows of them."""
-    labelled = [index for index, sample in enumerate(features.samples) if sample["types"]]
-    allowed = torch.zeros(len(labelled), len(features.category_of_type), dtype=torch.bool)
-    for row, index in enumerate(labelled):
-        allowed[row, features.samples[index]["types"]] = True
-    categories = torch.tensor([features.samples[index]["category"] for index in labelled])
-    rivals = (categories[:, None] == features.category_of_type) & allowed.any(0)
-    pooled, centre = features.pooled[labelled], features.pooled.mean(0)
-    weight, _ = zero_shot(features.prompts["types"], 0.7 * LOGIT_SCALE)
-    correction, offset = torch.zeros_like(weight), torch.zeros(len(weight))
+def corrected(layer: Layer, pooled: Tensor, right: Tensor, rivals: Tensor, groups: Tensor, decay: float) -> Layer:
+    """Teaches a layer to prefer each sample's `right` outputs, if it has any, among its `rivals`. The outputs of a group move together."""
+    weight, bias = layer
+    labelled, centre = right.any(1), pooled.mean(0)
+    pooled, right, rivals = pooled[labelled], right[labelled], rivals[labelled]
+    correction, offset = torch.zeros(len(groups.unique()), WIDTH), torch.zeros(len(groups.unique()))
 
     def loss() -> Tensor:
-        scores = pooled @ weight.T + (pooled - centre) @ correction.T + offset
-        missed = scores.masked_fill(~rivals, -1e4).logsumexp(1) - scores.masked_fill(~allowed, -1e4).logsumexp(1)
-        return missed.mean() + TYPE_DECAY * (correction.square().sum() + 10 * offset.square().sum())
+        scores = pooled @ weight.T + bias + ((pooled - centre) @ correction.T + offset)[:, groups]
+        missed = scores.masked_fill(~rivals, -1e4).logsumexp(1) - scores.masked_fill(~right, -1e4).logsumexp(1)
+        return missed.mean() + decay * (correction.square().sum() + 10 * offset.square().sum())
 
     minimise(loss, [correction, offset], 100)
-    return weight + correction, offset - correction @ centre
+    return (weight + correction[groups]).detach(), (bias + (offset - correction @ centre)[groups]).detach()
+
+
+def fit_types(features: Features) -> Layer:
+    """Corrects the prompts among a category's labelled types, then between whole categories. Other types keep what SigLIP knows of them."""
+    types = torch.arange(len(features.category_of_type))
+    named = torch.stack([torch.isin(types, torch.tensor(sample["types"])) for sample in features.samples])
+    in_category = torch.tensor([[sample["category"]] for sample in features.samples]) == features.category_of_type
+    layer = zero_shot(features.prompts["types"], 0.7 * LOGIT_SCALE)
+    layer = corrected(layer, features.pooled, named, in_category & named.any(0), types, TYPE_DECAY)
+    return corrected(layer, features.pooled, in_category, torch.ones_like(in_category), features.category_of_type, CATEGORY_DECAY)
 
 
 def fit_patch_categories(features: Features) -> Layer:

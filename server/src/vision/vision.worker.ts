@@ -34,8 +34,12 @@ const tasks = {
   async scan(photo: Pixels, photoId: string): Promise<SeenItem[]> {
     const items = await findItems(recentPhotos.forScan(photoId), photo);
     reply({ kind: 'boxes', items });
-    const appearances = await describer.describeItems(photo, items);
-    return items.map((item, index) => ({ ...item, appearance: appearances[index]! }));
+    const descriptions = await describer.describeItems(photo, items);
+    return items.map((item, index) => {
+      const { appearance, agreement } = descriptions[index]!;
+      // Half-hidden items are hard to name, so disagreement at most halves the detector's confidence.
+      return { ...item, appearance, confidence: (item.confidence * (1 + agreement)) / 2 };
+    });
   },
 
   async readRegion(photo: Pixels, photoId: string, box: Box, { category, type }: Told): Promise<SeenItem> {
@@ -45,8 +49,8 @@ const tasks = {
       box,
       type ? CATEGORY_OF_TYPE[type] : category,
     );
-    const [appearance] = await describer.describeItems(photo, [{ ...item, type }]);
-    return { ...item, appearance: appearance! };
+    const [description] = await describer.describeItems(photo, [{ ...item, type }]);
+    return { ...item, appearance: description!.appearance };
   },
 
   readProduct: (picture: Pixels, told: Told): Promise<ProductReading> => describer.readProduct(picture, told),

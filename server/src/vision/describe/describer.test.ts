@@ -57,20 +57,22 @@ it('puts words near the pictures that they describe', async () => {
   expect(dot(words, green.embedding)).toBeGreaterThan(dot(words, red.embedding));
 });
 
-it("keeps an item's type within its category, and believes a given type", async () => {
+it("keeps an item's type within a category that it doubts, and believes a given type", async () => {
   const item = { box: WHOLE, mask: everywhere };
   const [guessed, told] = await describer.describeItems(await drawn(tShirt('navy')), [
     { ...item, category: 'bag' },
     { ...item, category: 'top', type: 'polo' },
   ]);
-  expect([CATEGORY_OF_TYPE[guessed!.type], told!.type]).toEqual(['bag', 'polo']);
+  expect([CATEGORY_OF_TYPE[guessed!.appearance.type], told!.appearance.type]).toEqual(['bag', 'polo']);
+  expect([guessed!.agreement, told!.agreement].map(Math.round)).toEqual([0, 1]);
 });
 
 it('describes a box of no size at the very edge', async () => {
-  const [appearance] = await describer.describeItems(await drawn(''), [
+  const [description] = await describer.describeItems(await drawn(''), [
     { category: 'top', box: { x: 1, y: 1, w: 0, h: 0 }, mask: everywhere },
   ]);
-  expect([...appearance!.embedding, ...appearance!.lab].every(Number.isFinite)).toBe(true);
+  const { embedding, lab } = description!.appearance;
+  expect([...embedding, ...lab].every(Number.isFinite)).toBe(true);
 });
 
 it('gives a lone item the finest grid, and garments a finer one than accessories', () => {

@@ -13,9 +13,15 @@ const GLANCE_GRID = 7;
 
 export type ItemToDescribe = Pick<FoundItem, 'category' | 'box' | 'mask'> & { type?: GarmentType };
 
+export interface Description {
+  appearance: Appearance;
+  /** How likely this model finds the item's category, from 0 to 1. */
+  agreement: number;
+}
+
 export interface Describer {
   /** Give all of a photo's items at once, since they share one budget of time. */
-  describeItems(photo: Pixels, items: ItemToDescribe[]): Promise<Appearance[]>;
+  describeItems(photo: Pixels, items: ItemToDescribe[]): Promise<Description[]>;
   /** A quick look at the whole photo, or at a box. */
   classify(photo: Pixels, box?: Box): Promise<Classification>;
   readProduct(picture: Pixels, told: Told): Promise<ProductReading>;
@@ -33,7 +39,10 @@ export async function loadDescriber(store: ModelStore, threads: number): Promise
       return Promise.all(
         items.map(async (item, index) => {
           const sighting = await sightItem(encoder, photo, item, grids[index]!);
-          return heads.appearance(sighting, item.category, item.type);
+          return {
+            appearance: heads.appearance(sighting, item.category, item.type),
+            agreement: heads.classify(sighting.pooled).categories[item.category],
+          };
         }),
       );
     },
