@@ -26,6 +26,9 @@
       #root {
         display: flex;
       }
+      textarea {
+        field-sizing: content;
+      }
       div {
         scrollbar-width: thin;
         scrollbar-color: light-dark(#ddd, #3b372f) transparent;

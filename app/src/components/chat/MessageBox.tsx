@@ -6,13 +6,14 @@ import type { Photo } from '../../services/photos';
 import { draftChanged, selectDraft } from '../../store/chatSlice';
 import { selectOnline } from '../../store/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { radius, space } from '../../styles/theme';
+import { radius, space, TOUCH_SIZE } from '../../styles/theme';
 import { Field } from '../common/Field';
 import { IconButton } from '../common/IconButton';
 import { Notice } from '../common/Notice';
 import { PhotoSourceSheet } from '../common/PhotoSourceSheet';
 import { Picture } from '../common/Picture';
 import { Pill, PillGroup } from '../common/Pill';
+import { growingBox } from './growingBox';
 
 interface Props {
   /** What is typed is kept under this key while the user looks elsewhere. */
@@ -58,7 +59,7 @@ export function MessageBox({ draftKey, prompts, waiting, onSend }: Props): React
           ))}
         </PillGroup>
       )}
-      <View style={styles.line}>
+      <View style={[styles.line, styles.atFoot]}>
         <IconButton
           icon="image-plus"
           fill="tile"
@@ -73,9 +74,9 @@ export function MessageBox({ draftKey, prompts, waiting, onSend }: Props): React
             value={draft}
             maxLength={CHAT_LIMITS.textLength}
             enterKeyHint="send"
-            blurOnSubmit={false}
             onChangeText={type}
-            onSubmitEditing={() => send(draft.trim())}
+            style={styles.text}
+            {...growingBox(() => send(draft.trim()))}
           />
         </View>
         <IconButton
@@ -95,6 +96,8 @@ export function MessageBox({ draftKey, prompts, waiting, onSend }: Props): React
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  atFoot: { alignItems: 'flex-end' },
   field: { flex: 1 },
+  text: { minHeight: TOUCH_SIZE, maxHeight: 124 },
   photo: { width: 72, height: 72, borderRadius: radius.tile },
 });
