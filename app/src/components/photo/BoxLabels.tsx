@@ -17,7 +17,8 @@ export function BoxLabels({ viewport, items, selectedId, onSelect }: OverlayProp
     items.flatMap(({ id, box }) =>
       sizes[id] ? [{ id, box: boxRect(viewport.photo, box), size: sizes[id] }] : [],
     ),
-    viewport.visible,
+    // The ground beside a narrow photo is room where a label hides nothing.
+    { x: 0, y: 0, ...viewport.stage },
   );
   return (
     <>
@@ -39,7 +40,7 @@ export function BoxLabels({ viewport, items, selectedId, onSelect }: OverlayProp
             }
             style={[
               styles.label,
-              { maxWidth: viewport.visible.width - space.md },
+              { maxWidth: viewport.stage.width - space.md },
               faded && styles.faded,
               place ? { transform: [{ translateX: place.x }, { translateY: place.y }] } : styles.unseen,
             ]}
