@@ -25,7 +25,8 @@ import { selectPlans } from '../store/records';
 import { useSyncOnFocus } from '../store/records/useSyncOnFocus';
 import { space } from '../styles/theme';
 
-const SHORT_DAY = { day: 'numeric', month: 'short' } as const;
+const unbrokenDay = (date: string): string =>
+  formatDay(date, { day: 'numeric', month: 'short' }).replaceAll(' ', '\u00a0');
 
 export function PlannerScreen(): ReactElement {
   const { t } = useTranslation();
@@ -81,7 +82,7 @@ export function PlannerScreen(): ReactElement {
         <PeriodBar
           title={
             weekly
-              ? `${formatDay(first, SHORT_DAY)} – ${formatDay(last, SHORT_DAY)}`
+              ? `${unbrokenDay(first)} – ${unbrokenDay(last)}`
               : formatDay(date, { month: 'long', year: 'numeric' })
           }
           onStep={step}

@@ -22,6 +22,7 @@ import {
 import { MissingRecord } from '../components/wardrobe/MissingRecord';
 import { WearFigures } from '../components/wardrobe/WearFigures';
 import type { ScreenProps } from '../navigation/types';
+import { showToast } from '../services/prompts';
 import { selectCurrency } from '../store/accountSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { deleteWithUndo, editRecords, removalOfItems, selectItemsById } from '../store/records';
@@ -48,10 +49,15 @@ function ItemEditor({ item }: { item: WardrobeItem }): ReactElement {
     navigation.goBack();
   }
 
-  const save = form.handleSubmit((values) => {
-    dispatch(editRecords({ wardrobe: [{ ...item, ...values }] }));
-    leave();
-  });
+  const save = form.handleSubmit(
+    (values) => {
+      dispatch(editRecords({ wardrobe: [{ ...item, ...values }] }));
+      leave();
+    },
+    // The error under a field may be out of sight.
+    ({ name, price, currency }) =>
+      showToast(t([(name ?? price ?? currency)?.message ?? '', 'profile.check'])),
+  );
 
   async function remove(): Promise<void> {
     if (await dispatch(deleteWithUndo((state) => removalOfItems(state, [item.id])))) leave();
