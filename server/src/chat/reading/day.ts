@@ -1,12 +1,14 @@
 import { addDays, CalendarDate, consecutiveDates, weekdayOf } from '@outfit/contract';
 import { comparable, UNSPACED } from './lexicon';
+import { affirmed } from './negation';
 import { has, type Spot, spotsOf, type Spotted, unexplained } from './spotting';
 
 const SATURDAY = 6;
 
-/** The next time that this day of this month comes round. */
-function comingDate(month: number, day: number, today: string): string | undefined {
-  const year = Number(today.slice(0, 4));
+/** The next time that this day of this month comes round, from the start of a later year that the text names. */
+function comingDate(month: number, day: number, today: string, text: string): string | undefined {
+  const now = Number(today.slice(0, 4));
+  const year = [now + 1, now + 2].find((later) => text.includes(String(later))) ?? now;
   return [year, year + 1]
     .map((each) => `${each}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`)
     .find((date) => date >= today && CalendarDate.safeParse(date).success);
@@ -21,7 +23,7 @@ function writtenDate(spotted: Spotted, today: string): string | undefined {
     const before = /(?<!\d)(\d\d?)(?:\.|st|nd|rd|th|er)? ?(?:of |de |d'|ב)?$/.exec(text.slice(0, start));
     const after = /^\p{L}{0,3} ?(?:the )?(\d\d?)(?!\d)/u.exec(text.slice(end));
     const day = (before ?? after)?.[1];
-    if (day) return comingDate(Number(value), Number(day), today);
+    if (day) return comingDate(Number(value), Number(day), today, text);
   }
 
   const ordinal = /\bon the (\d\d?)(?:st|nd|rd|th)\b(?! floor)/.exec(text)?.[1]?.padStart(2, '0');
@@ -32,7 +34,7 @@ function writtenDate(spotted: Spotted, today: string): string | undefined {
     /(?<![\d.])(\d\d?)(?:\/|\. ?(?=\d\d?\.))(\d\d?)(?!\d)/.exec(unexplained(spotted))?.map(Number) ?? [];
   if (!first || !second) return undefined;
   const parts = new Intl.DateTimeFormat(lexicon.language).formatToParts().map(({ type }) => type);
-  const readings = [comingDate(second, first, today), comingDate(first, second, today)];
+  const readings = [comingDate(second, first, today, text), comingDate(first, second, today, text)];
   return (parts.indexOf('day') < parts.indexOf('month') ? readings : readings.reverse()).find(Boolean);
 }
 
@@ -43,8 +45,7 @@ function dateOfWeekday(weekday: number, today: string, nextWeek: boolean): strin
   return addDays(today, nextWeek || ahead <= 0 ? ahead + 7 : ahead);
 }
 
-/** The day that a message asks about, if it names one. */
-export function readDay(spotted: Spotted, today: string): string | undefined {
+function namedDay(spotted: Spotted, today: string): string | undefined {
   const written = writtenDate(spotted, today);
   if (written) return written;
 
@@ -65,6 +66,10 @@ export function readDay(spotted: Spotted, today: string): string | undefined {
     return !nextWeek && weekdayOf(today) % SATURDAY === 0 ? today : dateOfWeekday(SATURDAY, today, nextWeek);
   return nextWeek ? addDays(today, 7) : undefined;
 }
+
+/** The day that a message asks about, if it names one. In "not tomorrow, Friday" it is Friday. */
+export const readDay = (spotted: Spotted, today: string): string | undefined =>
+  namedDay({ ...spotted, spots: affirmed(spotted) }, today) ?? namedDay(spotted, today);
 
 const DAY_MEANING = /^(today|tomorrow|dayAfter|weekend|nextWeek|inDays|weekday|month)/;
 

@@ -2,9 +2,11 @@ import type { Language } from '@outfit/contract';
 import type { Spot, Spotted } from './spotting';
 
 type Span = Pick<Spot, 'start' | 'end'>;
+type Side = 'before' | 'after';
 
 /** These say "heels no" where others say "no heels". */
 const NEGATES_AFTERWARDS: Language[] = ['bn', 'hi', 'ja', 'ko', 'ta', 'tr', 'ur'];
+const HUNGARIAN_WITHOUT = 'nelkul';
 /** Unlike "not" in "heels are not for me", these never point the other way: "robe sans manches". */
 const ONE_SIDED =
   /^(without|ohne|kein|geen|zonder|sans|sin|sense|senza|sem|fara|u[dt][ae]n|ilman?|br?ez|без|χωρις|tanpa|بدون|בלי)$|\p{sc=Hang}|\p{sc=Hira}/u;
@@ -19,7 +21,7 @@ const LIST_END = / (with|for|mit|zum?|zur|avec|con|com|met|с|к) /;
 const ALTERNATIVE_AHEAD = /^[^.;!?]* (n?or|oder|ou|ni|o|или|ни) /;
 
 /** The spans in a negation's clause on one side of it, nearest first. */
-function governed<S extends Span>(text: string, negation: Span, spans: S[], side: 'before' | 'after'): S[] {
+function governed<S extends Span>(text: string, negation: Span, spans: S[], side: Side): S[] {
   const inOrder = spans.toSorted((a, b) => a.start - b.start);
   const outward =
     side === 'after'
@@ -41,29 +43,34 @@ const between = (text: string, a: Span, b: Span): string =>
 
 const negationsIn = ({ spots }: Spotted): Spot[] => spots.filter(({ meaning }) => meaning === 'without');
 
-const sidesOf = ({ lexicon }: Spotted) =>
-  NEGATES_AFTERWARDS.includes(lexicon.language)
-    ? (['before', 'after'] as const)
-    : (['after', 'before'] as const);
+/** The usual side first. */
+const sidesOf = ({ lexicon, text }: Spotted, { start, end }: Span): [Side, Side] =>
+  NEGATES_AFTERWARDS.includes(lexicon.language) || text.slice(start, end) === HUNGARIAN_WITHOUT
+    ? ['before', 'after']
+    : ['after', 'before'];
 
 /** Those of these garments and colours that are ruled out. "A dress without heels" rules out no dress. */
 export const ruledOut = <S extends Span>(spotted: Spotted, things: S[]): S[] =>
   negationsIn(spotted).flatMap((negation) => {
     const { text } = spotted;
-    const [usual, other] = sidesOf(spotted);
+    const [usual, other] = sidesOf(spotted, negation);
     const found = governed(text, negation, things, usual);
     const isSettled = found.length > 0 || ONE_SIDED.test(text.slice(negation.start, negation.end));
     return isSettled ? found : governed(text, negation, things, other);
   });
 
-/** Whether the message has this cue with no negation right beside it. */
-export function affirms(spotted: Spotted, meaning: Spot['meaning']): boolean {
+/** The cues that have no negation right beside them. */
+export function affirmed(spotted: Spotted): Spot[] {
   const { text, spots } = spotted;
-  const [side] = sidesOf(spotted);
-  const denies = (negation: Spot, spot: Spot): boolean =>
-    governed(text, negation, spots, side)[0] === spot &&
-    between(text, negation, spot).length <= (side === 'after' ? ADJACENT : 1);
-  return spots.some(
-    (spot) => spot.meaning === meaning && !negationsIn(spotted).some((negation) => denies(negation, spot)),
-  );
+  const denied = negationsIn(spotted).flatMap((negation) => {
+    const [side] = sidesOf(spotted, negation);
+    const [nearest] = governed(text, negation, spots, side);
+    return nearest && between(text, negation, nearest).length <= (side === 'after' ? ADJACENT : 1)
+      ? nearest
+      : [];
+  });
+  return spots.filter((spot) => !denied.includes(spot));
 }
+
+export const affirms = (spotted: Spotted, meaning: Spot['meaning']): boolean =>
+  affirmed(spotted).some((spot) => spot.meaning === meaning);
