@@ -74,7 +74,7 @@ export async function readFeed(
     currency: settings.currency,
     decimal: settings.decimal,
     usualDecimal: decimals.size === 1 ? [...decimals][0] : undefined,
-    baseUrl: settings.baseUrl ?? webAddressOf(source)?.origin,
+    baseUrl: settings.baseUrl?.replace(/(\/products)?\/?$/, '/') ?? webAddressOf(source)?.origin,
     now: now ?? new Date(),
   };
   return {

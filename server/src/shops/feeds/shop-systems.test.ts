@@ -49,6 +49,13 @@ test.each([
   ]);
 });
 
+test.each(['/de', '/de/', '/de/products/'])("keeps a market's path in the base address %s", async (path) => {
+  const rows = [{ Handle: 'tee', Title: 'Tee', 'Variant Price': '20', 'Image Src': 'tee.png' }];
+  expect(
+    await readContent(table(rows, ','), { ...settings, baseUrl: `https://shop.example${path}` }),
+  ).toMatchObject([{ url: 'https://shop.example/de/products/tee' }]);
+});
+
 test.each(['coat', 'id:7'])('joins WooCommerce variations to a later parent named %s', async (Parent) => {
   const variation = (ID: string, size: string, fields: object) => ({
     ID,

@@ -8,7 +8,7 @@ const PRICE = ['variantprice', 'price'];
 const MOST_VARIANTS = 2048;
 const OPTION_NUMBERS = [1, 2, 3] as const;
 
-const productPath = (handle: string): string => `/products/${encodeURIComponent(handle.toWellFormed())}`;
+const productPath = (handle: string): string => `products/${encodeURIComponent(handle.toWellFormed())}`;
 
 /** A variant whose stock Shopify does not count, or may oversell, can always be bought. */
 function availabilityOf(cells: Cells): string | undefined {
