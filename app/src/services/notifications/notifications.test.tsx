@@ -11,6 +11,7 @@ import { type AppStore, createStore } from '../../store';
 import { notificationsEdited, profileEdited } from '../../store/accountSlice';
 import { changesPulled } from '../../store/records/slice';
 import { call } from '../api';
+import { storage } from '../storage';
 import { permission } from './permission';
 
 const mockPhone = { status: 'granted', canAskAgain: false, scheduled: new Map<string, any>() };
@@ -73,6 +74,7 @@ const expectScheduled = (...lines: unknown[]) => waitFor(() => expect(scheduled(
 afterEach(async () => {
   stop();
   await expectScheduled();
+  await storage.clear('device/');
   jest.clearAllMocks();
 });
 
