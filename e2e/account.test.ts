@@ -9,7 +9,7 @@ import { startOpenIdProvider } from '../server/test/outside/openid';
 import type { TestUser } from '../server/test/support';
 import { codeIn } from '../server/test/support/client';
 import { anItem } from '../server/test/support/records';
-import { openTab, press, startTestApp, type TestApp } from './support';
+import { openTab, press, restart, startTestApp, type TestApp } from './support';
 
 let app: TestApp;
 let provider: Awaited<ReturnType<typeof startOpenIdProvider>>;
@@ -163,7 +163,7 @@ test('a user exports their data, then deletes the account from the server and bo
   await press(page, 'Delete account');
   await press(page, 'Delete');
   await page.getByLabel('E-mail').waitFor();
-  await otherDevice.reload();
+  await restart(otherDevice);
   for (const device of [page, otherDevice]) {
     await expect.poll(() => keptOnDevice(device)).not.toMatch(new RegExp(`Green coat|${user.userId}`));
     await device.context().close();

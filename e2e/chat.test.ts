@@ -2,7 +2,7 @@ import { listChatMessages, listChatThreads, SYNC_ROUTES } from '@outfit/contract
 import { afterAll, expect, test } from 'vitest';
 import { FULL_WARDROBE } from '../server/test/support/wardrobes';
 import { startWeatherServer } from '../server/test/support/weather';
-import { openTab, press, startTestApp } from './support';
+import { openTab, press, restart, startTestApp } from './support';
 import { drawnShirt, givePhoto } from './support/scanning';
 
 const weather = await startWeatherServer((day) => ({ temperature_2m_max: [9, 13.6][day] ?? 25 }));
@@ -51,7 +51,7 @@ test('a message whose reply is lost shows a retry, and is answered once', async 
   await press(page, 'Not sent. Try again');
   await page.getByTestId('stylebook-card').nth(1).waitFor();
 
-  await page.reload();
+  await restart(page);
   await openTab(page, 'Chat');
   await press(page, /^What to wear to a meeting tomorrow\?, /);
   await page.getByTestId('stylebook-card').nth(1).waitFor();
@@ -68,7 +68,7 @@ test('a restart keeps a message that was not sent, its photo, and what was typed
   await box.fill('and shoes');
   await press(page, 'Back');
 
-  await page.reload();
+  await restart(page);
   await openTab(page, 'Chat');
   await press(page, /^What to wear to a meeting tomorrow\?, /);
   await press(page, 'Not sent. Try again');

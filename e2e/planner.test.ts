@@ -3,7 +3,7 @@ import { addDays, consecutiveDates, localDate } from '@outfit/contract';
 import type { Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { aPlan, aStylebook } from '../server/test/support/records';
-import { openTab, press, startTestApp, type TestApp } from './support';
+import { openTab, press, restart, startTestApp, type TestApp } from './support';
 import { moveTwoFingers } from './support/touch';
 import { choose, giveRecords, recordsOnServer, seeText, someClothes, tick } from './support/wardrobe';
 
@@ -181,7 +181,7 @@ test('a plan saved around midnight keeps its date on the other side of the world
     for (const time of times) {
       if (time !== times[0]) {
         await page.clock.setSystemTime(time);
-        await page.reload();
+        await restart(page);
         await openTab(page, 'Planner');
       }
       await press(page, 'Add');

@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import type { TestUser } from '../server/test/support';
 import { codeIn } from '../server/test/support/client';
-import { press, startTestApp, type TestApp } from './support';
+import { press, restart, startTestApp, type TestApp } from './support';
 import { drawnShirt, givePhoto, heading, scanEnded, shown } from './support/scanning';
 
 let app: TestApp;
@@ -61,7 +61,7 @@ test('a shared image shows Share Landing in the device’s language, then Result
   await share(page, 'target', [photo]);
   await heading(page, 'جارٍ البحث عن هذه الإطلالة…').waitFor();
   await heading(page, 'النتائج').waitFor();
-  await page.reload();
+  await restart(page);
   await shown(page, 'scan').waitFor();
   expect(await scansOf(user)).toMatchObject([{ source: 'share' }]);
   await page.context().close();
@@ -101,7 +101,7 @@ test('offline, a photo stays queued, also over a restart, and is scanned once wh
   await page.getByText('This scan will be sent when you’re back online.').waitFor();
   await shown(page, 'photo').locator('img').waitFor();
 
-  await page.reload();
+  await restart(page);
   await page.getByRole('button', { name: /^Queued/ }).click();
   expect(await scansOf(user)).toEqual([]);
   await page.context().setOffline(false);
@@ -116,7 +116,7 @@ test('a share while signed out survives a restart and is scanned after sign-in',
   await page.getByRole('textbox').waitFor();
   await share(page, 'drop', [photo]);
   await page.getByText('Sign in to scan what you shared.').waitFor();
-  await page.reload();
+  await restart(page);
 
   app.server.printed.length = 0;
   await page.getByRole('textbox').fill(user.email);

@@ -6,7 +6,7 @@ import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { productPictureKey, productPictureUrl } from '../server/src/shops/offer-fields';
 import { anOffer, aPlan, aStylebook } from '../server/test/support/records';
 import { blankPhoto } from '../server/test/support/samples';
-import { openTab, press, startTestApp, type TestApp } from './support';
+import { openTab, press, restart, startTestApp, type TestApp } from './support';
 import { choose, giveRecords, recordsOnServer, seeText, someClothes, tick } from './support/wardrobe';
 
 let app: TestApp;
@@ -53,7 +53,7 @@ test('an item from an offer, marked as owned, is so after a restart and on a sec
 
   // With the server's records and pictures out of reach, only the device's own storage can answer.
   await phone.route(/\/(wardrobe|stylebooks|plans|pictures)\b/, (route) => route.abort());
-  await phone.reload();
+  await restart(phone);
   for (const device of [phone, await app.open(user)]) {
     await openTab(device, 'Wardrobe');
     const picture = device.getByRole('button', { name: 'Wool coat', exact: true }).locator('img');

@@ -67,6 +67,12 @@ export async function startTestApp(env: Environment = {}, options?: { ready: boo
   };
 }
 
+/** The browser drops a reload that meets the app's step back through its history, just after a screen has closed. */
+export const restart = (page: Page) =>
+  page
+    .reload()
+    .catch((error: Error) => (error.message.includes('ERR_ABORTED') ? page.reload() : Promise.reject(error)));
+
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
 
 export const press = (page: Page, name: string | RegExp) =>

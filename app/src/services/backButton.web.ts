@@ -52,10 +52,14 @@ export function onBackButton(step: () => boolean): () => void {
 
 export function followBackButton(): () => void {
   const stop = navigationRef.addListener('state', matchSoon);
+  // A late step through the history would cancel the reload or the visit elsewhere.
+  const standStill = (): void => clearTimeout(timer);
   window.addEventListener('popstate', onHistoryMoved);
+  window.addEventListener('beforeunload', standStill);
   matchSoon();
   return () => {
     stop();
     window.removeEventListener('popstate', onHistoryMoved);
+    window.removeEventListener('beforeunload', standStill);
   };
 }
