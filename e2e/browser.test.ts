@@ -16,7 +16,7 @@ async function backFrom(page: Page, depth: number) {
   await page.goBack();
 }
 
-test('Back closes a sheet, asks before dropping an edit, and leaves the app only from Scan', async () => {
+test('Back closes a sheet or a selection, asks before dropping an edit, and leaves the app only from Scan', async () => {
   const user = await app.newUser();
   await giveRecords(user, { wardrobe: [someClothes().shirt] });
   const page = await app.open(user);
@@ -26,6 +26,8 @@ test('Back closes a sheet, asks before dropping an edit, and leaves the app only
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 
   await openTab(page, 'Wardrobe');
+  await press(page, 'Select');
+  await backFrom(page, 2);
   await press(page, 'White shirt');
   await page.getByLabel('Notes').fill('Iron it');
   await backFrom(page, 2);
