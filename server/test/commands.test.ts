@@ -1,7 +1,8 @@
-import { readFile, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { getScanPhoto, ScanResult, SYNC_ROUTES } from '@outfit/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { modelStore } from '../src/vision/models/store';
 import { createClient, type TestUser } from './support';
 import { embeddedStorage, type TestStorage } from './support/database';
 import { runProgram, type ServerProcess, startServer } from './support/program';
@@ -111,4 +112,14 @@ test('restore refuses a damaged backup and a folder in use, and with --replace b
 
 test('the server stops cleanly when asked', async () => {
   expect(await server.stop()).toBe(0);
+});
+
+test('scan takes a thousand paths, and its libraries keep no telemetry in the home folder', async () => {
+  const HOME = inFolder('home');
+  await mkdir(HOME);
+  const files = [...Array<string>(999).fill('a-photo-that-is-not-there.jpg'), 'wall.jpg'].map(inFolder);
+  const unset = { XDG_CACHE_HOME: undefined, ORT_DISABLE_TELEMETRY: undefined, CI: undefined };
+  const env = { ...storage.env, ...unset, HOME, MODELS_DIR: modelStore().dir };
+  const { stdout } = await runProgram(['scan', '--json', ...files], env);
+  expect([JSON.parse(stdout[999]!).status, await readdir(HOME)]).toEqual(['no_items', []]);
 });

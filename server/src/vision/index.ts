@@ -3,6 +3,7 @@ import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
 import { PHOTO_LIMITS } from '@outfit/contract';
 import { workerPath } from '../paths';
+import './models/no-telemetry';
 import { decodePhoto, preparePhoto } from './photo/decode';
 import type { Pixels } from './photo/pixels';
 import { Pool } from './pool';

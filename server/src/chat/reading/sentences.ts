@@ -1,6 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import { workerPath } from '../../paths';
+import '../../vision/models/no-telemetry';
 
 /** For each label, the cosine of its nearest example sentence. */
 export type Closeness = Record<string, number>;

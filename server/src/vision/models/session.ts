@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { InferenceSession } from 'onnxruntime-node';
 import { modelFile } from './download';
 import { Graph } from './graph';
+import './no-telemetry';
 import type { ModelPin } from './pins';
 import { openWeights, type Weights } from './safetensors';
 import { sha256Of, withFileLock, type ModelStore } from './store';
