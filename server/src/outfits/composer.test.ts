@@ -6,6 +6,7 @@ import { anyItem, clothes, FULL_WARDROBE } from '../../test/support/wardrobes';
 import { stylesOf } from '../analysis/style';
 import { briefFor, type ClosetRecords, closetOf } from './closet';
 import type { Brief, Day, Wearer } from './composer/brief';
+import { composeLook } from './composer/compose';
 import { ownedGarment } from './composer/garment';
 import { ownedAlike, recreateOutfit } from './likeness';
 import { suggestOutfit } from './suggest';
@@ -115,6 +116,35 @@ test('a week repeats no look, keeps what is planned and dresses an event for its
   expect(days[5]).toMatchObject({ kept: false, occasion: 'formal', planId: plans[1]!.id });
   expect(new Set(days.map((day) => wordsOf(day).split(', ')[0])).size).toBe(7);
   expect(days.map(wordsOf).join()).not.toContain('white t_shirt');
+});
+
+test('a week changes shoes, and puts no belt on a dress or skirt', async () => {
+  for (let seed = 0; seed < 5; seed++) {
+    const days = await week({ wardrobe: FULL_WARDROBE }, daysOf(18), seed);
+    const shoes = days.map(({ look }) => look!.pieces.find(({ category }) => category === 'shoes')!.note);
+    expect(new Set(shoes).size).toBeGreaterThanOrEqual(3);
+    for (const day of days) expect(wordsOf(day)).not.toMatch(/(dress|skirt),.*belt/);
+  }
+});
+
+test('a loud coat goes over a quiet top', async () => {
+  const wardrobe = clothes('red parka', 'red sweater', 'orange sweater', 'grey sweater', 'blue jeans');
+  for (let seed = 0; seed < 10; seed++)
+    expect(wordsOf(await dress(dayOf(2), { seed }, wardrobe))).toContain('grey sweater');
+});
+
+test.each([
+  [9, -1],
+  [29, 1],
+])('at %i °C, the picture decides between two dresses', (tempC, summery) => {
+  const [sundress, knitted, shoes] = clothes('beige dress', 'beige dress', 'white sneakers').map((item) =>
+    ownedGarment(item),
+  );
+  const pool = [{ ...sundress!, summery: 1 }, { ...knitted!, summery: -1 }, shoes!];
+  for (let seed = 0; seed < 10; seed++)
+    expect(composeLook(pool, briefFor(closetOf({ wardrobe: [] }), dayOf(tempC), { seed }))![0]).toMatchObject(
+      { summery },
+    );
 });
 
 test('a small wardrobe gives every look that it has, and then names what is missing', async () => {

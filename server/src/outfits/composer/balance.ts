@@ -1,6 +1,6 @@
 import { placeOnBody } from '@outfit/contract';
 import { type Brief, expectsRain, feltTempC } from './brief';
-import { colorEcho, isNeutral, isPatterned } from './compatibility';
+import { colorEcho, isLoud, isNeutral, isPatterned } from './compatibility';
 import { figureRules } from './figure';
 import { coreOf, type Garment } from './garment';
 
@@ -34,11 +34,13 @@ export function balance(brief: Brief): (look: readonly Garment[], layered: boole
     // One colour from neck to ankle is dull in a neutral, and a costume in anything else.
     const sameness = second ? colorEcho(first!, second) * (isNeutral(first!) ? 0.8 : 1.3) : 0;
     const pale = look.filter(({ color }) => color === 'white' || color === 'cream').length;
+    const loud = [...coreOf(look), ...look.filter(({ category }) => category === 'outerwear')].filter(isLoud);
     return (
       0.8 * rules.filter((rule) => rule.holds(look)).length -
       0.7 * Math.max(0, colors.size - 1) ** 2 -
       0.6 * Math.max(0, look.filter(isPatterned).length - 1) -
       sameness -
+      Math.max(0, loud.length - 1) -
       0.35 * Math.max(0, pale - 1) -
       (layered
         ? 0.45 * warmthOff(look, brief) +

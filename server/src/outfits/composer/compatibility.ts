@@ -16,6 +16,10 @@ export const isPatterned = ({ pattern }: Garment): boolean =>
 const hueOf = ([, a, b]: Lab): number => (Math.atan2(b, a) * 180) / Math.PI;
 const chromaOf = ([, a, b]: Lab): number => Math.hypot(a, b);
 
+const LOUD_CHROMA = 35;
+export const isLoud = (garment: Garment): boolean =>
+  !isNeutral(garment) && !!garment.lab && chromaOf(garment.lab) > LOUD_CHROMA;
+
 /** 1 for the same colour, falling to 0 for an unrelated one. */
 export const colorEcho = (a: Garment, b: Garment): number =>
   a.lab && b.lab
@@ -44,9 +48,10 @@ const MISMATCHES: [GarmentType[], GarmentType[]][] = [
   [['sandals', 'hat'], WINTER],
   [
     ['hoodie', 'sweatshirt'],
-    ['heels', 'dress_shoes', 'cardigan', 'vest', 'necklace', 'blazer'],
+    ['heels', 'dress_shoes', 'cardigan', 'vest', 'necklace', 'blazer', 'belt'],
   ],
-  [['sweater'], ['cardigan', 'vest']],
+  [['sweater'], ['cardigan', 'vest', 'belt']],
+  [['belt'], ['dress', 'jumpsuit', 'skirt']],
   [['evening_dress'], ['sneakers', 'loafers', 'denim_jacket', 'parka', 'vest', 'belt']],
   [['denim_jacket'], ['jeans']],
   [

@@ -1,7 +1,7 @@
 import { type Category, type Color, paletteFor } from '@outfit/contract';
 import { type Brief, expectsRain, feltTempC } from './brief';
 import { DRESS_CODES } from './dress-codes';
-import { type Garment, isOneOf } from './garment';
+import { CORE, type Garment, isOneOf } from './garment';
 import { knownStylesOf, styleAffinity } from './styles';
 
 type Range = [coldest: number, hottest: number];
@@ -10,7 +10,7 @@ const ANY: Range = [-99, 99];
 /** The temperatures at which a piece of warmth 1 to 5 is comfortable. */
 // prettier-ignore
 const COMFORT: Record<Category, Range[]> = {
-  top:       [[21, 99], [8, 99], [-99, 21], [-99, 17], [-99, 10]],
+  top:       [[21, 99], [12, 99], [-99, 21], [-99, 17], [-99, 10]],
   bottom:    [[20, 99], [10, 99], [-99, 26], [-99, 18], [-99, 10]],
   dress:     [[21, 99], [10, 99], [0, 23], [-99, 17], [-99, 10]],
   outerwear: [[10, 25], [4, 24], [6, 19], [-99, 13], [-99, 8]],
@@ -21,6 +21,7 @@ const COMFORT: Record<Category, Range[]> = {
 
 /** Further outside its range than this, a piece is wrong for the weather. */
 const TOLERANCE = 4;
+const MILD_C = 19;
 
 function degreesOff(garment: Garment, brief: Brief): number {
   const [coldest, hottest] = COMFORT[garment.category][garment.warmth - 1]!;
@@ -33,6 +34,12 @@ function degreesOff(garment: Garment, brief: Brief): number {
   // A layer can always stay at home.
   const hot = (tempC - hottest) * (garment.category === 'outerwear' ? 2 : 1);
   return Math.max(0, cold, Math.min(hot, isStaple ? TOLERANCE : Infinity));
+}
+
+/** From 0 to 1. Only its picture tells a sundress from a knitted dress. */
+function looksOutOfSeason({ category, summery = 0 }: Garment, brief: Brief): number {
+  const cold = Math.min(1, Math.max(-1, (MILD_C - feltTempC(brief)) / 10));
+  return CORE.includes(category) ? Math.max(0, summery * cold) : 0;
 }
 
 function formalityOff({ formality }: Garment, { occasion, wishes }: Brief): number {
@@ -80,13 +87,13 @@ export const isNearFace = ({ category, type }: Garment): boolean =>
 
 export const paletteOf = ({ wearer }: Brief): Color[] => paletteFor(wearer.skinTone, wearer.undertone);
 
-/** How much it matters that a piece was worn lately: nobody minds the same shoes twice. */
+/** How much it matters that a piece was worn lately: nobody minds the same coat twice. */
 const REST: Record<Category, number> = {
   top: 1.8,
   dress: 1.8,
   bottom: 1,
   outerwear: 0.3,
-  shoes: 0.3,
+  shoes: 1,
   bag: 0.15,
   accessory: 0.3,
 };
@@ -117,6 +124,7 @@ export function suitability(brief: Brief): (garment: Garment) => number {
     const terms: [weight: number, amount: number | boolean][] = [
       [-6, isUnsuitable(garment, brief)],
       [-0.2, degreesOff(garment, brief)],
+      [-1.2, looksOutOfSeason(garment, brief)],
       [-0.7, formalityOff(garment, brief)],
       [brief.occasion === 'everyday' ? 0.25 : 0.6, isOneOf(garment, prefer)],
       [day.weather ? -0.15 : -0.3, !garment.seasons.includes(day.season)],
