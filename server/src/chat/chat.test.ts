@@ -212,6 +212,15 @@ test('a repeated message is answered once, and threads belong to their owner', a
   expect((await owner.call(listChatThreads)).threads).toEqual([]);
 });
 
+test('a long message gives its thread a title that ends with a whole word', async () => {
+  const user = await server.signIn();
+  const text = 'So, what should I wear to the office tomorrow for the quarterly presentation?';
+  await user.call(sendChatMessage, { params: { id: randomUUID() }, body: { text } });
+  expect((await user.call(listChatThreads)).threads).toMatchObject([
+    { title: 'So, what should I wear to the office tomorrow for the…' },
+  ]);
+});
+
 test('a photo is private, and gone after 30 days', async () => {
   const image = await sharp({ create: { width: 300, height: 400, channels: 3, background: '#789' } })
     .jpeg()

@@ -41,6 +41,12 @@ export interface Stylist {
 }
 
 const TITLE_LENGTH = 60;
+
+function titleOf(text: string): string {
+  const letters = [...text.trim().replace(/\s+/g, ' ')];
+  const start = letters.slice(0, TITLE_LENGTH).join('');
+  return letters.length > TITLE_LENGTH ? `${start.replace(/ \S{0,15}$/, '')}…` : start;
+}
 const EXCHANGES_REMEMBERED = 4;
 
 async function answer(
@@ -61,8 +67,7 @@ async function answer(
   const t = await translatorFor(language);
   const say: Turn['say'] = (name, values) =>
     wordReason({ key: name, values }, { t, language, units: wearer.units });
-  const title =
-    [...question.text.trim().replace(/\s+/g, ' ')].slice(0, TITLE_LENGTH).join('') || say('chat.photo');
+  const title = titleOf(question.text) || say('chat.photo');
 
   const topic = nextTopic(oldTopic, reading, question.imageId ?? undefined);
   if (!topic) {
