@@ -65,6 +65,16 @@ describe.skipIf(!data)('with real photos', () => {
     expect(items).toMatchObject([{ category: 'bottom', person: null }]);
   });
 
+  it.each([
+    ['long trousers', '51040639-99', { type: 'trousers' }],
+    ['a long dress', '57000405-43', { type: 'dress' }],
+    ['a small sandal on an empty ground', '43047752-99', { type: 'sandals', color: 'black' }],
+  ])('names %s in a product shot', async (_, id, appearance) => {
+    expect(await scan(read(`../shop/catalog/mango-synthetic/images/${id}.jpg`))).toMatchObject([
+      { appearance },
+    ]);
+  });
+
   it('reads a drawn box, keeps what the user said, and cuts the garment out', async () => {
     const { box } = bottoms(await scan(man()))[0]!;
     const drawn = await vision.readRegion(man(), box, {});

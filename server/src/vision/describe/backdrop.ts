@@ -13,7 +13,7 @@ const BACKDROP_RANGE = 45;
 const ENCLOSED_RANGE = 24;
 const ENCLOSED_COVERAGE = 90;
 
-export interface Subject {
+export interface Foreground {
   /** Around everything that stands out from the backdrop. */
   box: Box;
   /** Over the whole picture; zero where the backdrop shows. */
@@ -68,8 +68,8 @@ function boxOfEdges(small: Pixels, least: number): Box | null {
   return x < 0 || y < 0 ? null : { x, y, w, h };
 }
 
-/** Shops show small things in the middle of a wide, smooth backdrop. A busy picture is its own subject. */
-export async function findSubject(picture: Pixels): Promise<Subject> {
+/** Shops show small things in the middle of a wide, smooth backdrop. A busy picture is all foreground. */
+export async function findForeground(picture: Pixels): Promise<Foreground> {
   const small = await resample(picture, WHOLE, { width: SIDE, height: SIDE });
   return { box: widen(boxOfEdges(small, EDGE_STEP) ?? WHOLE, 0.06), mask: floodBackdrop(small) };
 }

@@ -5,7 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { modelStore } from '../models/store';
 import { toPixels, WHOLE } from '../photo/pixels';
 import { loadDescriber } from '.';
-import { findSubject } from './backdrop';
+import { findForeground } from './backdrop';
 import { shareOutGrids } from './item';
 import { EMBEDDING_SIZE } from './types';
 import { dot } from './vectors';
@@ -28,7 +28,7 @@ const read = async (shapes: string, category: Category) =>
   (await describer.readProduct(await drawn(shapes), { category })).appearance;
 
 it('crops a product out of a wide backdrop', async () => {
-  const { box } = await findSubject(await drawn('<rect x="200" y="280" width="100" height="60"/>'));
+  const { box } = await findForeground(await drawn('<rect x="200" y="280" width="100" height="60"/>'));
   expect(box).toEqual({
     x: expect.closeTo(0.48, 1),
     y: expect.closeTo(0.68, 1),

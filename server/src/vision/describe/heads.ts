@@ -50,8 +50,14 @@ export class Heads {
     return { clothing: clothing!, categories };
   }
 
-  appearance({ pooled, lab, palettes }: Sighting, category: Category, knownType?: GarmentType): Appearance {
-    const kind = knownType ? { type: knownType } : this.guessType(pooled, category);
+  /** An unknown type is read from the vector `shape`. */
+  appearance(
+    { pooled, lab, palettes }: Sighting,
+    category: Category,
+    knownType?: GarmentType,
+    shape = pooled,
+  ): Appearance {
+    const kind = knownType ? { type: knownType } : this.guessType(shape, category);
     const [summer, winter] = softmax(this.seasons(pooled));
     return {
       embedding: unit(this.imageProjection(pooled)),

@@ -4,14 +4,17 @@ import type { ModelStore } from '../models/store';
 import { WHOLE, type Pixels } from '../photo/pixels';
 import type { FoundItem, Told } from '../types';
 import { Heads, type Classification } from './heads';
-import { shareOutGrids, sightItem } from './item';
+import { CONTEXT_MARGIN, shareOutGrids, sightItem } from './item';
 import { readProduct } from './product';
 import type { Appearance, ProductReading } from './types';
-import { viewOf } from './view';
+import { unstretched, widen } from './view';
 
-const GLANCE_GRID = 7;
+const GLANCE_GRID = 9;
 
-export type ItemToDescribe = Pick<FoundItem, 'category' | 'box' | 'mask'> & { type?: GarmentType };
+export type ItemToDescribe = Pick<FoundItem, 'category' | 'box' | 'mask'> & {
+  type?: GarmentType;
+  person?: number | null;
+};
 
 export interface Description {
   appearance: Appearance;
@@ -32,6 +35,8 @@ export async function loadDescriber(store: ModelStore, threads: number): Promise
   const encoder = await loadImageEncoder(store, threads);
   const heads = new Heads();
   let encodeText: TextEncoder | undefined;
+  const glance = async (photo: Pixels, box: Box): Promise<Float32Array> =>
+    encoder.pool(await encoder.tokens(await unstretched(photo, box, GLANCE_GRID)));
 
   return {
     describeItems(photo, items) {
@@ -39,16 +44,17 @@ export async function loadDescriber(store: ModelStore, threads: number): Promise
       return Promise.all(
         items.map(async (item, index) => {
           const sighting = await sightItem(encoder, photo, item, grids[index]!);
+          // With no body for scale, trousers that are squeezed into a square look like shorts.
+          const shape =
+            item.person === null ? await glance(photo, widen(item.box, CONTEXT_MARGIN)) : sighting.pooled;
           return {
-            appearance: heads.appearance(sighting, item.category, item.type),
-            agreement: heads.classify(sighting.pooled).categories[item.category],
+            appearance: heads.appearance(sighting, item.category, item.type, shape),
+            agreement: heads.classify(shape).categories[item.category],
           };
         }),
       );
     },
-    async classify(photo, box = WHOLE) {
-      return heads.classify(await encoder.pool(await encoder.tokens(await viewOf(photo, box, GLANCE_GRID))));
-    },
+    classify: async (photo, box = WHOLE) => heads.classify(await glance(photo, box)),
     readProduct: (picture, told) => readProduct(encoder, heads, picture, told),
     async embedText(text) {
       encodeText ??= await loadTextEncoder(store, threads);

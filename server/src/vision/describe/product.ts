@@ -2,7 +2,7 @@ import { CATEGORIES, CATEGORY_OF_TYPE, type Box, type Category } from '@outfit/c
 import { SIGLIP_PATCH, type ImageEncoder } from '../models/siglip';
 import { WHOLE, type Pixels } from '../photo/pixels';
 import type { Told } from '../types';
-import { findSubject } from './backdrop';
+import { findForeground } from './backdrop';
 import type { Classification, Heads } from './heads';
 import { focusOn, LARGEST_GRID } from './item';
 import type { ProductReading } from './types';
@@ -61,8 +61,8 @@ export async function readProduct(
   picture: Pixels,
   told: Told,
 ): Promise<ProductReading> {
-  const subject = await findSubject(picture);
-  let view = await viewOf(picture, subject.box, LARGEST_GRID);
+  const foreground = await findForeground(picture);
+  let view = await viewOf(picture, foreground.box, LARGEST_GRID);
   let tokens = await encoder.tokens(view);
   const locate = (category: Category): Float32Array => heads.locate(tokens, view.grid ** 2, category);
 
@@ -82,7 +82,7 @@ export async function readProduct(
   const peak = Math.max(...shares);
   // Where the product is nowhere surely seen, all that is not backdrop stands for it.
   const doubt = Math.max(0, 1 - peak / SURELY_THERE);
-  const coverage = coverageOf(view, WHOLE, subject.mask).map((standsOut, pixel) => {
+  const coverage = coverageOf(view, WHOLE, foreground.mask).map((standsOut, pixel) => {
     const patch =
       Math.floor(pixel / view.width / SIGLIP_PATCH) * view.grid +
       Math.floor((pixel % view.width) / SIGLIP_PATCH);

@@ -1,6 +1,6 @@
 import type { Box } from '@outfit/contract';
 import { SIGLIP_PATCH } from '../models/siglip';
-import { resample, type Pixels } from '../photo/pixels';
+import { fromPixels, regionOf, resample, toPixels, type Pixels } from '../photo/pixels';
 import type { Mask } from '../types';
 
 /** A part of a picture, resized to a whole number of patches. */
@@ -26,6 +26,21 @@ export function widen(box: Box, margin: number): Box {
 export async function viewOf(picture: Pixels, box: Box, grid: number): Promise<View> {
   const side = grid * SIGLIP_PATCH;
   return { ...(await resample(picture, box, { width: side, height: side })), box, grid };
+}
+
+/** The box in its true proportions, its edges drawn out to fill a square. */
+export function unstretched(picture: Pixels, box: Box, grid: number): Promise<Pixels> {
+  const side = grid * SIGLIP_PATCH;
+  const region = regionOf(box, picture);
+  const [left, top] = [region.width, region.height].map((length) =>
+    Math.floor(((side - 1) * (1 - length / Math.max(region.width, region.height))) / 2),
+  ) as [number, number];
+  return toPixels(
+    fromPixels(picture)
+      .extract(region)
+      .resize(side - 2 * left, side - 2 * top, { fit: 'fill', kernel: 'cubic' })
+      .extend({ left, right: left, top, bottom: top, extendWith: 'copy' }),
+  );
 }
 
 /** How much of each of the view's pixels, from 0 to 1, belongs to a mask that is stretched over `box`. */

@@ -1,6 +1,7 @@
 import type { Box } from '@outfit/contract';
 import type { Describer } from '../describe';
-import { WHOLE, type Pixels } from '../photo/pixels';
+import { findForeground } from '../describe/backdrop';
+import type { Pixels } from '../photo/pixels';
 import type { FoundItem } from '../types';
 import { area, overlap } from './boxes';
 import { loneGarmentOf } from './lone-garment';
@@ -76,7 +77,8 @@ async function findInObject(detector: Detector, photo: Pixels, box: Box): Promis
 /** A coarse look at the whole photo finds people and lone garments; a close-up of each finds the items. */
 export async function findItems(detector: Detector, photo: Pixels): Promise<FoundItem[]> {
   const subjects = findSubjects(await detector.locate(photo));
-  if (subjects.length === 0) return findInObject(detector, photo, WHOLE);
+  // The locator overlooks a small thing on an empty ground, such as one shoe.
+  if (subjects.length === 0) return findInObject(detector, photo, (await findForeground(photo)).box);
 
   const items = await findOutfits(
     detector,
