@@ -22,26 +22,30 @@ export interface Region {
 /** Straps, chains and frames are thinner than a cell, so they never reach the level of cloth. */
 export const EDGE_LEVEL = { cloth: 0.45, thin: 0.28 };
 
+/** The parser leans to the commoner garment, and would give a jacket's sleeves to the shirt under it. */
+const BENEFIT_OF_DOUBT: Partial<Record<Part, number>> = { dress: 2.5, outerwear: 2.5 };
+
 export const massOf = ({ values }: Heatmap): number => values.reduce((sum, value) => sum + value, 0);
 export const boxOf = (regions: Region[]): Box => enclosing(regions.map((region) => region.box));
 
 /** The chance of `parts` in each cell, once the `ruledOut` parts have given their share to all the others. */
 export function heatmapOf(
-  { frame, columns, rows, shares }: Parsing,
+  { frame, columns, rows, shares, presence }: Parsing,
   parts: readonly Part[],
   ruledOut: readonly Part[] = [],
 ): Heatmap {
-  const [wanted, unwanted] = [parts, ruledOut].map((list) => list.map((part) => PARTS.indexOf(part))) as [
-    number[],
-    number[],
-  ];
+  const weights = PARTS.map((part) =>
+    ruledOut.includes(part) ? 0 : (BENEFIT_OF_DOUBT[part] ?? 1) ** presence[part],
+  );
+  const wanted = parts.map((part) => PARTS.indexOf(part));
+  const reweighed = [...weights.keys()].filter((part) => weights[part] !== 1);
   const values = new Float32Array(columns * rows);
   for (let cell = 0; cell < values.length; cell++) {
     let share = 0;
-    let rest = 1.02;
-    for (const part of wanted) share += shares[cell * PARTS.length + part]!;
-    for (const part of unwanted) rest -= shares[cell * PARTS.length + part]!;
-    values[cell] = share / rest;
+    let total = 1.02;
+    for (const part of wanted) share += weights[part]! * shares[cell * PARTS.length + part]!;
+    for (const part of reweighed) total += (weights[part]! - 1) * shares[cell * PARTS.length + part]!;
+    values[cell] = share / total;
   }
   return { frame, columns, rows, values };
 }
