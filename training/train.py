@@ -21,7 +21,7 @@ from detector.scenes import Scenes
 from detector.subjects import guess_mask, lone_garments, people
 
 HERE = Path(__file__).parent
-LOCATOR_SAMPLES, LOCATOR_STEPS = 2400, 3000
+LOCATOR_SAMPLES, LOCATOR_STEPS = 3900, 4800
 PARSER_SAMPLES, PARSER_STEPS = 4500, 4500  # More steps only memorise the 643 people.
 
 

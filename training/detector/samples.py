@@ -14,7 +14,7 @@ from .edits import bounds_of, rephotograph, scaled
 from .scenes import Scenes
 from .subjects import Picture
 
-LOCATOR_PATCHES = 256
+LOCATOR_PATCHES = (256, 256, 96)
 PARSER_PATCHES = (480, 480, 480, 320)
 DETAIL = 8
 """Pixels per patch side in the parser's colour input and labels."""
@@ -52,7 +52,7 @@ def locator_sample(scenes: Scenes, folder: Path, index: int) -> None:
     seed(1_000_000 + index)
     picture, worn = scenes.whole_photo()
     height, width = picture.rgb.shape[:2]
-    columns, rows = grid_for(width, height, LOCATOR_PATCHES)
+    columns, rows = grid_for(width, height, random.choice(LOCATOR_PATCHES))
     owners = picture.marks[..., 2]
     masks = [owners == owner for owner in range(1, int(owners.max()) + 1)] or [owners > 0]
     shares = np.stack([cv2.resize(mask.astype(np.float32), (columns, rows), interpolation=cv2.INTER_AREA) for mask in masks])

@@ -13,7 +13,7 @@ const SURROUNDINGS_WEIGHT = 0.05;
 const SHADES = { item: 4, crop: 6 };
 
 /** A scan's time grows with its patches, so its items share this many. */
-const PATCHES_PER_SCAN = 360;
+const PATCHES_PER_SCAN = 300;
 const SMALLEST_GRID = 6;
 export const LARGEST_GRID = 10;
 const SHARE_OF_PATCHES: Record<Category, number> = {

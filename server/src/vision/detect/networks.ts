@@ -7,21 +7,11 @@ import { resample, WHOLE, type Pixels } from '../photo/pixels';
 import { BACKBONE, gridFor, PATCH, type Grid } from './backbone';
 import { between } from './boxes';
 import { PARTS, type Part } from './parts';
+import { showsOnePerson, type Vote } from './subjects';
 
-const LOCATOR_PATCHES = 256;
+const LOCATOR_PATCHES = { quick: 96, thorough: 256 };
 const COLOURS_PER_PATCH = 8;
 const CELLS_PER_PATCH = 4;
-
-/** What one patch of the photo says about the person or lone garment that it lies on. */
-export interface Vote {
-  /** Its share of the photo's area. */
-  size: number;
-  cover: number;
-  worn: number;
-  /** The expected overlap of `box` with the true one. */
-  quality: number;
-  box: Box;
-}
 
 /** A close-up of one subject, labelled cell by cell. */
 export interface Parsing extends Grid {
@@ -58,25 +48,30 @@ export async function loadNetworks(store: ModelStore, threads: number): Promise<
   const locator = await InferenceSession.create(assetPath('locator.onnx'), sessionOptions(threads));
   const parser = await InferenceSession.create(assetPath('parser.onnx'), sessionOptions(threads));
 
+  async function vote(photo: Pixels, patches: number): Promise<Vote[]> {
+    const grid = gridFor(photo.width / photo.height, patches);
+    const count = grid.rows * grid.columns;
+    const { tokens } = await backbone.run({ pixels: await sample(photo, WHOLE, grid, PATCH) });
+    const { votes } = await locator.run({
+      tokens: tokens!,
+      grid: new Tensor(new Float32Array(count), [1, grid.rows, grid.columns]),
+    });
+    return Array.from({ length: count }, (_, patch) => {
+      const at = (field: number): number => votes!.data[7 * patch + field] as number;
+      return {
+        size: 1 / count,
+        cover: sigmoid(at(0)),
+        worn: sigmoid(at(1)),
+        quality: sigmoid(at(2)),
+        box: between(at(3), at(4), at(5), at(6)),
+      };
+    });
+  }
+
   return {
     async locate(photo) {
-      const grid = gridFor(photo.width / photo.height, LOCATOR_PATCHES);
-      const count = grid.rows * grid.columns;
-      const { tokens } = await backbone.run({ pixels: await sample(photo, WHOLE, grid, PATCH) });
-      const { votes } = await locator.run({
-        tokens: tokens!,
-        grid: new Tensor(new Float32Array(count), [1, grid.rows, grid.columns]),
-      });
-      return Array.from({ length: count }, (_, patch) => {
-        const at = (field: number): number => votes!.data[7 * patch + field] as number;
-        return {
-          size: 1 / count,
-          cover: sigmoid(at(0)),
-          worn: sigmoid(at(1)),
-          quality: sigmoid(at(2)),
-          box: between(at(3), at(4), at(5), at(6)),
-        };
-      });
+      const votes = await vote(photo, LOCATOR_PATCHES.quick);
+      return showsOnePerson(votes) ? votes : vote(photo, LOCATOR_PATCHES.thorough);
     },
 
     async parse(photo, frame, patches) {

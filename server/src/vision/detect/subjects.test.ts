@@ -2,7 +2,7 @@ import type { Box } from '@outfit/contract';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { between } from './boxes';
-import { closeUp, findSubjects } from './subjects';
+import { closeUp, findSubjects, showsOnePerson } from './subjects';
 
 const votes = (count: number, box: Box) =>
   Array.from({ length: count }, () => ({ size: 0.01, cover: 1, worn: 1, quality: 0.9, box }));
@@ -25,6 +25,11 @@ it('ignores stray votes that span two people, and passers-by', () => {
       votes(1, standing(0.9, 0.05, 0.3)),
     ),
   ).toEqual([0, 0.4]);
+});
+
+it('takes a quick look for enough only when it shows one large person', () => {
+  const [large, small] = [votes(25, standing(0)), votes(2, standing(0.8, 0.1, 0.3))];
+  expect([large, small, [...large, ...small], []].map(showsOnePerson)).toEqual([true, false, false, false]);
 });
 
 it('gives at most six close-ups, all inside the photo', () => {

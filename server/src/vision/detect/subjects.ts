@@ -1,7 +1,17 @@
 import type { Box } from '@outfit/contract';
 import type { Size } from '../photo/pixels';
 import { area, between, overlap, sharedArea } from './boxes';
-import type { Vote } from './networks';
+
+/** What one patch of the photo says about the person or lone garment that it lies on. */
+export interface Vote {
+  /** Its share of the photo's area. */
+  size: number;
+  cover: number;
+  worn: number;
+  /** The expected overlap of `box` with the true one. */
+  quality: number;
+  box: Box;
+}
 
 /** A person, or a garment that nobody wears. */
 export interface Subject {
@@ -19,6 +29,7 @@ const LEAST_SIZE = 0.008;
 const LEAST_SHARE_OF_LARGEST = 0.12;
 /** A real subject's patches fill a good part of its box; stray votes between two people do not. */
 const LEAST_FILL = 0.2;
+const PLAINLY_SEEN = { size: 0.1, confidence: 0.65 };
 
 const strength = (vote: Vote): number => vote.cover * vote.quality ** 2;
 
@@ -63,6 +74,14 @@ export function findSubjects(votes: Vote[]): Subject[] {
     if (isSolid && !isPiece) subjects.push(group);
   }
   return subjects.slice(0, MOST_SUBJECTS);
+}
+
+/** One large person and no trace of anybody else, as in most photos. */
+export function showsOnePerson(votes: Vote[]): boolean {
+  const [main] = findSubjects(votes);
+  if (!main?.worn || main.size < PLAINLY_SEEN.size || main.confidence < PLAINLY_SEEN.confidence) return false;
+  const elsewhere = votes.filter(({ cover, box }) => cover > 0.5 && overlap(box, main.box) < SAME_SUBJECT);
+  return elsewhere.length <= 1;
 }
 
 /** The box with the margin that the parser's training close-ups had. */
