@@ -67,11 +67,8 @@ export async function startTestApp(env: Environment = {}, options?: { ready: boo
   };
 }
 
-/** The browser drops a reload that meets the app's step back through its history, just after a screen has closed. */
-export const restart = (page: Page) =>
-  page
-    .reload()
-    .catch((error: Error) => (error.message.includes('ERR_ABORTED') ? page.reload() : Promise.reject(error)));
+/** The browser drops or stalls a reload that meets the app's step back through its history, just after a screen has closed. */
+export const restart = (page: Page) => page.reload({ timeout: 15_000 }).catch(() => page.reload());
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
 
